@@ -1,0 +1,6 @@
+import { saveActivity } from '../services/activities/saving.ts';
+import type { Router } from './http/router.ts';
+
+export function activityRoutes(route: Router): void {
+route.write('POST /activities', (ctx, { body }) => saveActivity(ctx, body));
+}

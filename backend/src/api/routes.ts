@@ -1,0 +1,24 @@
+import { accountRoutes } from './accounts.ts';
+import { activityRoutes } from './activities.ts';
+import { challengeRoutes } from './challenges.ts';
+import { coinRoutes } from './coins.ts';
+import { communityRoutes } from './communities.ts';
+import { foodRoutes } from './food.ts';
+import type { Router } from './http/router.ts';
+import { pickRoutes } from './picks.ts';
+import { progressRoutes } from './progress.ts';
+import { rewardAdminRoutes } from './rewardAdmin.ts';
+import { rewardRoutes } from './rewards.ts';
+
+export const SUBJECT_ROUTES: ((route: Router) => void)[] = [
+  accountRoutes,
+  activityRoutes,
+  challengeRoutes,
+  coinRoutes,
+  communityRoutes,
+  foodRoutes,
+  pickRoutes,
+  progressRoutes,
+  rewardAdminRoutes,
+  rewardRoutes,
+];

@@ -1,0 +1,31 @@
+import { Command } from 'commander';
+
+import { Problem, StartupError } from '../core/errors.ts';
+
+// Each command loads on demand, so that `--help` and the small ones start at once.
+const program = new Command('fitness-community').description('The Fitness Challenge Community server. Settings come from the environment.');
+
+program
+  .command('serve')
+  .description('run the API, and the web app under /app/')
+  .option('--memory', 'a stand-in that keeps everything in memory and forgets it on exit')
+  .action(async (options: { memory?: boolean }) => (await import('./serve.ts')).serve(options));
+
+const admin = program.command('admin').description('manage accounts; works while the server runs');
+
+admin
+  .command('grant <email>')
+  .description('make an existing account an operator')
+  .action(async (email: string) => (await import('./adminGrant.ts')).adminGrant(email));
+
+program
+  .command('audit')
+  .description('check every stored total against its records')
+  .action(async () => (await import('./audit.ts')).printAudit());
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof StartupError || error instanceof Problem)) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,21 @@
+import { fileURLToPath } from 'node:url';
+
+import Database from 'better-sqlite3';
+import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+export type Db = BetterSQLite3Database & { $client: Database.Database };
+
+// Waiting for a lock stops the whole process, so wait briefly and let the caller retry.
+const LOCK_WAIT_MS = 200;
+
+export function openDatabase(path: string, lockWaitMs: number = LOCK_WAIT_MS): Db {
+  const sqlite = new Database(path);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('temp_store = MEMORY');
+  const db = drizzle(sqlite, { casing: 'snake_case' });
+  migrate(db, { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) });
+  sqlite.pragma(`busy_timeout = ${lockWaitMs}`);
+  return db;
+}

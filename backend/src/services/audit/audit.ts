@@ -1,0 +1,22 @@
+import type { Context } from '../context.ts';
+import type { Check } from './check.ts';
+import { coinChecks } from './coins.ts';
+import { communityChecks } from './communities.ts';
+import { progressChecks } from './progress.ts';
+
+const CHECKS: Check[] = [
+  // One subject a line.
+  ...coinChecks,
+  ...communityChecks,
+  ...progressChecks,
+];
+
+export interface Finding {
+  rule: string;
+  offenders: string[];
+}
+
+/** Checks every stored total against its records, in one snapshot, so that it is right beside a running server. */
+export function audit(ctx: Context): Finding[] {
+  return ctx.db.transaction(() => CHECKS.map((check) => ({ rule: check.rule, offenders: check.offenders(ctx) })));
+}

@@ -1,0 +1,12 @@
+import { forgetExpiredTokens } from './accounts/tokens.ts';
+import type { Context, Store } from './context.ts';
+
+const CHORES: ((ctx: Context) => void)[] = [
+  // One a line, run in this order.
+  forgetExpiredTokens,
+];
+
+/** Work that falls due with time alone. The server runs it at start and every few minutes. */
+export async function runChores(store: Store): Promise<void> {
+  for (const chore of CHORES) await store.write(chore);
+}

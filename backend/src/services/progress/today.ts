@@ -1,0 +1,75 @@
+import { isRunning, termsOn } from '@fitness/domain/rules/completion';
+import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
+import { and, desc, eq, sql } from 'drizzle-orm';
+
+import { param, prepared } from '../../db/prepared.ts';
+import { challenges } from '../../models/challenges.ts';
+import { communities, memberships } from '../../models/communities.ts';
+import { picks } from '../../models/picks.ts';
+import { dailyProgress, dailyTotals, logs } from '../../models/progress.ts';
+import { localMember } from '../accounts/users.ts';
+import { challengeColumns, describeChallenge } from '../challenges/describe.ts';
+import { statusAt } from '../communities/standing.ts';
+import type { MemberContext } from '../context.ts';
+import { describeProgress } from './history.ts';
+
+const LATEST_LOGS = 30;
+
+const addedChallenges = prepared((db) =>
+  db
+    .select({ challenge: challengeColumns, membership: { status: memberships.status, expiresAt: memberships.expiresAt } })
+    .from(picks)
+    .innerJoin(challenges, eq(challenges.id, picks.challengeId))
+    .innerJoin(communities, eq(communities.id, challenges.communityId))
+    .innerJoin(memberships, and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)))
+    .where(and(eq(picks.userId, param('userId')), eq(picks.added, true)))
+    .orderBy(picks.at)
+    .prepare(),
+);
+
+const progressOfDay = prepared((db) =>
+  db.select().from(dailyProgress).where(and(eq(dailyProgress.userId, param('userId')), eq(dailyProgress.date, param('date')))).prepare(),
+);
+
+const totalsOfDay = prepared((db) =>
+  db.select().from(dailyTotals).where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date')))).prepare(),
+);
+
+const logsOfDay = prepared((db) =>
+  db
+    .select({ clientId: logs.clientId, track: logs.track, source: logs.source, value: logs.value, occurredAt: logs.occurredAt, undone: logs.undone })
+    .from(logs)
+    .where(and(eq(logs.userId, param('userId')), eq(logs.date, param('date'))))
+    .orderBy(desc(sql`rowid`))
+    .limit(LATEST_LOGS)
+    .prepare(),
+);
+
+export function readToday(ctx: MemberContext): Today {
+  const { db, now, settings } = ctx;
+  const { userId, zone, today: date } = localMember(ctx);
+  const key = { userId, date };
+  const progress = progressOfDay(db).all(key);
+
+  const items = addedChallenges(db)
+    .all(key)
+    .map(({ challenge, membership }): TodayItem => ({
+      ...describeProgress(progress.find(({ challengeId }) => challengeId === challenge.id), termsOn(challenge, date).goal),
+      challengeId: challenge.id,
+      challenge: describeChallenge(challenge),
+      lapsed: statusAt(membership, now) === 'lapsed',
+    }));
+  const isActive = (item: TodayItem): boolean => !item.lapsed && isRunning(item.challenge, date);
+
+  return {
+    date,
+    timezone: zone,
+    challenges: items.filter(isActive),
+    inactive: items.filter((item) => !isActive(item)),
+    tallies: Object.fromEntries(totalsOfDay(db).all(key).map((total) => [total.track, total])),
+    logs: logsOfDay(db).all(key),
+    paidChallengeIds: progress.filter(({ completedAt }) => completedAt !== null).map(({ challengeId }) => challengeId),
+    coinsEarned: progress.reduce((sum, { coinsGranted }) => sum + coinsGranted, 0),
+    coinCap: settings.DAILY_COIN_CAP,
+  };
+}

@@ -1,0 +1,53 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { systemClock, type Clock } from '../core/clock.ts';
+import { StartupError } from '../core/errors.ts';
+import { loadKey } from '../core/keyFile.ts';
+import type { Settings } from '../core/settings.ts';
+import { createVault, KEY_BYTES } from '../core/vault.ts';
+import { openDatabase } from '../db/connection.ts';
+import { createWriteQueue } from '../db/writeQueue.ts';
+import type { Context, Store } from './context.ts';
+
+export const DATABASE_FILE = 'app.sqlite';
+export const KEY_FILE = 'secret.key';
+
+/** An open database with all that its services need. */
+export interface Runtime extends Store {
+  settings: Settings;
+  close(): Promise<void>;
+}
+
+export interface RuntimeOptions {
+  /** `existing` refuses to make a database where there is none. */
+  storage: 'memory' | 'disk' | 'existing';
+  clock?: Clock;
+  lockWaitMs?: number;
+}
+
+function locateData(directory: string, storage: RuntimeOptions['storage']): { path: string; key: Buffer } {
+  if (storage === 'memory') return { path: ':memory:', key: randomBytes(KEY_BYTES) };
+  const path = join(directory, DATABASE_FILE);
+  const isNew = !existsSync(path);
+  if (isNew && storage === 'existing') throw new StartupError(`There is no database at ${path}. Set DATA_DIR to the server's folder.`);
+  mkdirSync(directory, { recursive: true, mode: 0o700 });
+  return { path, key: loadKey(join(directory, KEY_FILE), { mayCreate: isNew }) };
+}
+
+export function openRuntime(settings: Settings, { storage, clock = systemClock, lockWaitMs }: RuntimeOptions): Runtime {
+  const { path, key } = locateData(settings.DATA_DIR, storage);
+  const vault = createVault(key);
+  const db = openDatabase(path, lockWaitMs);
+  const enqueue = createWriteQueue(db.$client);
+  const context = (): Context => ({ db, now: clock(), settings, vault });
+
+  return {
+    settings,
+    read: (query) => query(context()),
+    write: (command) => enqueue(() => command(context())),
+    // An empty command lets the ones before it finish.
+    close: () => Promise.allSettled([enqueue(() => undefined)]).then(() => void db.$client.close()),
+  };
+}

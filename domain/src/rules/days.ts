@@ -1,0 +1,79 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day, `YYYY-MM-DD`. Days compare as strings. */
+export type Day = string;
+/** A moment as `Date.toISOString` writes it. Instants compare as strings. */
+export type Instant = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+// Building a formatter costs a hundred times more than using one.
+function formatterFor(zone: string): Intl.DateTimeFormat {
+  const key = zone.toLowerCase();
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', { timeZone: zone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    formatters.set(key, formatter);
+  }
+  return formatter;
+}
+
+export function isTimeZone(zone: string): boolean {
+  try {
+    formatterFor(zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function dayOf(instant: Instant, zone: string): Day {
+  const [month, day, year] = formatterFor(zone).format(new Date(instant)).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return formatISO(addDays(parseISO(day), days), { representation: 'date' });
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return from === to ? 0 : differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** The `count` days that end with `last`, oldest first. */
+export function daysEnding(last: Day, count: number): Day[] {
+  return Array.from({ length: count }, (_, index) => shiftDay(last, index - count + 1));
+}
+
+/** 1 for Monday to 7 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return getISODay(parseISO(day));
+}
+
+export function mondayOf(day: Day): Day {
+  return shiftDay(day, 1 - weekdayOf(day));
+}
+
+export function monthOf(day: Day): string {
+  return day.slice(0, 7);
+}
+
+export function shiftInstant(instant: Instant, milliseconds: number): Instant {
+  return new Date(Date.parse(instant) + milliseconds).toISOString();
+}
+
+export function earliest(first: Instant, second: Instant): Instant {
+  return first < second ? first : second;
+}
+
+export function latest(first: Instant, second: Instant): Instant {
+  return first > second ? first : second;
+}

@@ -1,0 +1,12 @@
+/** The form in which emails and display names are compared: case, width and invisible marks make no difference. */
+export function comparisonKey(text: string): string {
+  // Going through upper case folds ß to ss and ς to σ.
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
+import { comparisonKey } from '../rules/names.ts';
+import { TIERS } from '../rules/prices.ts';
+import type { Endpoints } from './endpoint.ts';
+import { day, id, instant, line, timeZoneInput } from './fields.ts';
+
+export const ROLES = ['member', 'creator', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+const email = line(1, 254).regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, such as you@example.com');
+const password = z.string().max(200, 'Use at most 200 characters');
+export const newPassword = password.min(8, 'Use at least 8 characters');
+
+export const signInInput = z.object({ email, password: password.min(1, 'Enter your password') });
+export const signUpInput = z.object({ email, password: newPassword, timezone: timeZoneInput });
+
+export const profileInput = z.object({
+  displayName: line(3, 20).refine((name) => comparisonKey(name).length >= 3, 'Use at least 3 characters'),
+  interests: z
+    .array(z.enum(KINDS))
+    .max(MAX_INTERESTS, `Choose up to ${MAX_INTERESTS}`)
+    .overwrite((kinds) => [...new Set(kinds)]),
+  timezone: timeZoneInput,
+  creatorMode: z.boolean(),
+  onboarded: z.literal(true),
+});
+
+const tokenPair = z.object({ userId: id, accessToken: z.string(), refreshToken: z.string() });
+export type TokenPair = z.infer<typeof tokenPair>;
+
+export const user = z.object({
+  id,
+  email: z.string(),
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  interests: z.array(z.enum(KINDS)),
+  role: z.enum(ROLES),
+  tier: z.enum(TIERS),
+  xp: z.number(),
+  level: z.number(),
+  coins: z.number(),
+  streakCurrent: z.number(),
+  streakBest: z.number(),
+  lastStreakDate: day.nullable(),
+  timezone: z.string(),
+  onboarded: z.boolean(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof user>;
+
+export const accountEndpoints = {
+  'POST /auth/sign-up': { summary: 'Create an account', access: 'public', rate: 'credentials', body: signUpInput, response: tokenPair },
+  'POST /auth/sign-in': { summary: 'Sign in on this device', access: 'public', rate: 'credentials', body: signInInput, response: tokenPair },
+  'POST /auth/refresh': {
+    summary: 'Trade a refresh token for a new pair',
+    access: 'public',
+    body: z.object({ refreshToken: z.string().max(200) }),
+    response: tokenPair,
+  },
+  'POST /auth/sign-out': { summary: "End this device's sign-in" },
+  'GET /me': { summary: 'The signed-in member', response: user },
+  'PATCH /me': { summary: 'Change the profile', body: profileInput.partial(), response: user },
+} as const satisfies Endpoints;

@@ -1,0 +1,64 @@
+import type { z } from 'zod';
+
+import { accountEndpoints } from './accounts.ts';
+import { activityEndpoints } from './activities.ts';
+import { challengeEndpoints } from './challenges.ts';
+import { coinEndpoints } from './coins.ts';
+import { communityEndpoints } from './communities.ts';
+import { foodEndpoints } from './food.ts';
+import { pickEndpoints } from './picks.ts';
+import { progressEndpoints } from './progress.ts';
+import { rewardAdminEndpoints } from './rewardAdmin.ts';
+import { rewardEndpoints } from './rewards.ts';
+import { serviceEndpoints } from './service.ts';
+
+/** The whole API. The server validates with it; the app imports only its types. */
+export const api = {
+  ...accountEndpoints,
+  ...activityEndpoints,
+  ...challengeEndpoints,
+  ...coinEndpoints,
+  ...communityEndpoints,
+  ...foodEndpoints,
+  ...pickEndpoints,
+  ...progressEndpoints,
+  ...rewardAdminEndpoints,
+  ...rewardEndpoints,
+  ...serviceEndpoints,
+};
+
+type Api = typeof api;
+export type Route = keyof Api;
+export type PublicRoute = { [R in Route]: Api[R] extends { access: 'public' } ? R : never }[Route];
+
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}`
+    ? Name | ParamNames<Tail>
+    : Rest
+  : never;
+
+export type Params<R extends Route> = Record<ParamNames<R>, string>;
+export type Query<R extends Route> = Api[R] extends { query: infer Schema } ? z.output<Schema> : undefined;
+export type Body<R extends Route> = Api[R] extends { upload: true }
+  ? Uint8Array
+  : Api[R] extends { body: infer Schema }
+    ? z.output<Schema>
+    : undefined;
+export type Answer<R extends Route> = Api[R] extends { produces: string }
+  ? Uint8Array
+  : Api[R] extends { response: infer Schema }
+    ? z.output<Schema>
+    : void;
+
+type Part<Name extends string, Value> = object extends Value ? Partial<Record<Name, Value>> : Record<Name, Value>;
+
+/** What a caller sends: only the parts that the route has. */
+export type Sent<R extends Route> = Part<'params', Params<R>> &
+  (Api[R] extends { query: infer Schema } ? Part<'query', z.input<Schema>> : unknown) &
+  (Api[R] extends { upload: true }
+    ? { body: Uint8Array }
+    : Api[R] extends { body: infer Schema }
+      ? Part<'body', z.input<Schema>>
+      : unknown);
+
+export type SentArguments<R extends Route> = object extends Sent<R> ? [sent?: Sent<R>] : [sent: Sent<R>];

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { KINDS } from '../rules/kinds.ts';
+import { PRICE_TIERS } from '../rules/prices.ts';
+import type { Endpoints } from './endpoint.ts';
+import { clientId, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
+
+export const MEMBERSHIP_STATUSES = ['active', 'lapsed', 'left'] as const;
+export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
+
+export const communityInput = z.object({
+  name: line(3, 40),
+  description: paragraph(0, 500),
+  priceTier: z.enum(PRICE_TIERS),
+});
+
+export const community = z.object({
+  id,
+  creatorId: id,
+  creatorName: z.string(),
+  name: z.string(),
+  description: z.string(),
+  coverUrl: z.string().nullable(),
+  priceTier: z.enum(PRICE_TIERS),
+  memberCount: z.number(),
+  kinds: z.array(z.enum(KINDS)).describe('The kinds of its challenges'),
+  membership: z.enum(MEMBERSHIP_STATUSES).nullable(),
+  createdAt: instant,
+});
+export type Community = z.infer<typeof community>;
+
+export const communityEndpoints = {
+  'GET /communities': { summary: 'Browse or search communities', query: pageQuery.extend({ q: searchText.optional() }), response: pageOf(community) },
+  'GET /communities/:id': { summary: 'One community', response: community },
+  'POST /communities': {
+    summary: 'Create a community',
+    access: 'creator',
+    rate: 'costly',
+    body: communityInput.extend({ clientId }),
+    response: community,
+  },
+  'PUT /communities/:id/membership': { summary: 'Join', response: community },
+  'DELETE /communities/:id/membership': { summary: 'Leave, which removes its challenges from Today', response: community },
+} as const satisfies Endpoints;
