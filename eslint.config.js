@@ -7,9 +7,12 @@ const TESTS = ['**/__tests__/**', 'backend/test/**', 'e2e/**', 'mobile/jest.setu
 /** Each layer may import only from those after it. */
 function layers(root, order) {
   return order.flatMap((lower, index) =>
-    order.slice(0, index).flat().flatMap((upper) =>
-      [lower].flat().map((target) => ({ target: `${root}/${target}`, from: `${root}/${upper}` })),
-    ),
+    order
+      .slice(0, index)
+      .flat()
+      .flatMap((upper) =>
+        [lower].flat().map((target) => ({ target: `${root}/${target}`, from: `${root}/${upper}` })),
+      ),
   );
 }
 
@@ -29,7 +32,11 @@ export default defineConfig(
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
-        { groups: ['builtin', 'external', ['parent', 'sibling', 'index']], 'newlines-between': 'always', alphabetize: { order: 'asc', caseInsensitive: true } },
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
       ],
     },
   },
@@ -50,7 +57,15 @@ export default defineConfig(
         {
           zones: [
             ...layers('backend/src', ['cli', ['api', 'demo'], 'services', ['models', 'db'], 'core']),
-            ...layers('mobile/src', ['navigation', 'screens', 'components', 'hooks', 'services', 'stores', ['theme', 'i18n', 'config']]),
+            ...layers('mobile/src', [
+              'navigation',
+              'screens',
+              'components',
+              'hooks',
+              'services',
+              'stores',
+              ['theme', 'i18n', 'config'],
+            ]),
             { target: 'backend/src/api', from: ['backend/src/models', 'backend/src/db'] },
             { target: 'mobile/src/screens', from: 'mobile/src/services/http' },
             { target: 'domain', from: ['backend', 'mobile'] },
@@ -66,7 +81,11 @@ export default defineConfig(
       'no-restricted-imports': ['error', { patterns: ['node:*', 'react*'] }],
       'no-restricted-syntax': [
         'error',
-        { selector: "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']", message: 'Time is passed in.' },
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Time is passed in.',
+        },
       ],
     },
   },

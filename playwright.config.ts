@@ -4,7 +4,11 @@ import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 // Without either, Playwright uses the browser from `npx playwright install chromium`.
-const executablePath = process.env.CHROMIUM ?? process.env.PATH?.split(delimiter).map((folder) => join(folder, 'chromium')).find(existsSync);
+const executablePath =
+  process.env.CHROMIUM ??
+  process.env.PATH?.split(delimiter)
+    .map((folder) => join(folder, 'chromium'))
+    .find(existsSync);
 
 export default defineConfig({
   testDir: 'e2e',

@@ -18,14 +18,24 @@ const TARGETS: Target[] = [
   },
   {
     name: 'web',
-    inputs: ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'].map((path) => join('mobile', path)),
+    inputs: [
+      'src',
+      'assets',
+      'public',
+      'index.ts',
+      'app.config.ts',
+      'babel.config.js',
+      'metro.config.js',
+    ].map((path) => join('mobile', path)),
     build: async () => (await import('./buildWeb.ts')).buildWeb('dist/web'),
   },
 ];
 
 function filesUnder(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path).sort().flatMap((name) => (name === '__tests__' ? [] : filesUnder(join(path, name))));
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => (name === '__tests__' ? [] : filesUnder(join(path, name))));
 }
 
 function hashOf(paths: string[]): string {

@@ -17,7 +17,9 @@ export async function buildServer(outdir: string): Promise<void> {
     target: 'node20',
     // The root package's dependencies are the native modules; all else is bundled.
     external: Object.keys(manifest.dependencies),
-    banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
   });
   cpSync('backend/src/db/migrations', join(outdir, 'migrations'), { recursive: true });
 }

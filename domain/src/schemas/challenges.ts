@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { KIND_RULES, KINDS, MEALS, SOURCES, unitFitsKind } from '../rules/kinds.ts';
 import type { Endpoints } from './endpoint.ts';
-import { clientId, day, dayInput, id, line } from './fields.ts';
+import { clientId, day, dayInput, id, idInput, line, pageOf, pageQuery, searchText } from './fields.ts';
 
 export const challengeFields = z.object({
   title: line(3, 60),
@@ -44,6 +44,7 @@ export const challenge = terms.extend({
 export type Challenge = z.infer<typeof challenge>;
 
 export const challengeEndpoints = {
+  'GET /challenges': { summary: 'Running and upcoming challenges', query: pageQuery.extend({ q: searchText.optional(), kind: z.enum(KINDS).optional(), communityId: idInput.optional() }), response: pageOf(challenge) },
   'GET /challenges/:id': { summary: 'One challenge', response: challenge },
   'POST /communities/:id/challenges': {
     summary: "Create a challenge in one's own community",

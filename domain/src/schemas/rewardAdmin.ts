@@ -12,9 +12,12 @@ const rewardInput = z.object({
   stock: z.int().min(0).max(1_000_000).default(0),
 });
 
+const queuedRequest = redemption.extend({ memberName: z.string() });
+export type QueuedRequest = z.infer<typeof queuedRequest>;
+
 export const rewardAdminEndpoints = {
   'POST /admin/rewards': { summary: 'Create a reward', access: 'admin', body: rewardInput.extend({ clientId }), response: reward },
-  'GET /admin/redemptions': { summary: 'Pending requests, oldest first', access: 'admin', query: pageQuery, response: pageOf(redemption) },
+  'GET /admin/redemptions': { summary: 'Pending requests, oldest first', access: 'admin', query: pageQuery, response: pageOf(queuedRequest) },
   'POST /admin/redemptions/:id/fulfil': {
     summary: 'Send the code, or a tracking note',
     access: 'admin',

@@ -1,11 +1,13 @@
 import type { Body, Query } from '@fitness/domain/schemas/api';
 import type { Page } from '@fitness/domain/schemas/fields';
+import type { QueuedRequest } from '@fitness/domain/schemas/rewardAdmin';
 import type { Redemption } from '@fitness/domain/schemas/rewards';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { forbidden, found, invalid } from '../../core/errors.ts';
 import { PAGE_FETCH, readCursor, toPage } from '../../core/paging.ts';
+import { users } from '../../models/accounts.ts';
 import { redemptions, type RedemptionRow } from '../../models/redemptions.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { sendTypedCode } from './codes.ts';
@@ -15,9 +17,9 @@ function loadRequest({ db }: Context, id: string): RedemptionRow {
   return found(db.select().from(redemptions).where(eq(redemptions.id, id)).get(), 'request');
 }
 
-export function listQueue({ db }: Context, { cursor }: Query<'GET /admin/redemptions'>): Page<Redemption> {
+export function listQueue({ db }: Context, { cursor }: Query<'GET /admin/redemptions'>): Page<QueuedRequest> {
   const after = readCursor(cursor, z.string()) ?? '';
-  const rows = db.select().from(redemptions).where(and(eq(redemptions.status, 'pending'), gt(redemptions.id, after))).orderBy(redemptions.id).limit(PAGE_FETCH).all();
+  const rows = db.select({ ...getTableColumns(redemptions), memberName: users.displayName }).from(redemptions).innerJoin(users, eq(users.id, redemptions.userId)).where(and(eq(redemptions.status, 'pending'), gt(redemptions.id, after))).orderBy(redemptions.id).limit(PAGE_FETCH).all();
   return toPage(rows, ({ id }) => id, (row) => row);
 }
 

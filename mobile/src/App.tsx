@@ -1,0 +1,63 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AccountScope } from './components/shell/AccountScope';
+import { CrashBoundary } from './components/shell/CrashBoundary';
+import { Toasts } from './components/shell/Toasts';
+import { RootStack } from './navigation/RootStack';
+import { SignedInApp } from './navigation/SignedInApp';
+import { host } from './services/device/host';
+import { loadTokens } from './services/signIn';
+import { signInStore } from './stores/signInStore';
+import { colors, COLUMN_WIDTH } from './theme/tokens';
+
+onlineManager.setEventListener(host.watchConnection);
+AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+host.keepAppForOffline();
+loadTokens().catch(() => signInStore.setState({ tokens: null }));
+
+const paperTheme = {
+  ...MD3LightTheme,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.brand,
+    error: colors.danger,
+    background: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+  },
+};
+
+export function App(): ReactElement {
+  const tokens = signInStore((state) => state.tokens);
+  return (
+    <GestureHandlerRootView style={styles.column}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme}>
+          <CrashBoundary>
+            {tokens !== undefined && (
+              <AccountScope key={tokens?.userId} userId={tokens?.userId}>
+                {tokens ? <SignedInApp /> : <RootStack user={null} />}
+              </AccountScope>
+            )}
+          </CrashBoundary>
+          <Toasts />
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    marginHorizontal: 'auto',
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,44 @@
+import { MEMBERSHIP_CENTS } from '@fitness/domain/rules/prices';
+import type { Community } from '@fitness/domain/schemas/communities';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { kindLooks } from '../../theme/kinds';
+import { Card } from '../ui/Card';
+import { Headline } from '../ui/Headline';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+type Props = PropsWithChildren<{ community: Community; onPress?: () => void }>;
+
+export function CommunityCard({ community, onPress, children }: Props): ReactElement {
+  const { name, creatorName, memberCount, priceTier, kinds, description } = community;
+  const price =
+    priceTier === 'free'
+      ? t('communities.free')
+      : t('communities.monthly', { price: MEMBERSHIP_CENTS[priceTier] / 100 });
+  return (
+    <Card onPress={onPress}>
+      <Headline
+        {...kindLooks[kinds[0] ?? 'custom']}
+        title={name}
+        note={t('communities.by', { name: creatorName })}
+      >
+        {community.membership === 'active' && (
+          <Pill accent="green" icon="checkmark" label={t('communities.joined')} />
+        )}
+      </Headline>
+      {description !== '' && (
+        <Text variant="note" numberOfLines={onPress && 2}>
+          {description}
+        </Text>
+      )}
+      <Row wrap>
+        <Pill accent="grey" icon="people" label={t('communities.members', { count: memberCount })} />
+        <Pill accent={priceTier === 'free' ? 'indigo' : 'amber'} label={price} />
+      </Row>
+      {children}
+    </Card>
+  );
+}

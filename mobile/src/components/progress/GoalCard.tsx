@@ -1,0 +1,53 @@
+import { coinsUnderCap, termsOn } from '@fitness/domain/rules/completion';
+import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { formatDay } from '../../i18n/dates';
+import { kindLooks } from '../../theme/kinds';
+import { accents, colors } from '../../theme/tokens';
+import { Bar } from '../ui/Bar';
+import { Card } from '../ui/Card';
+import { Headline } from '../ui/Headline';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+type Props = { item: TodayItem; today: Today; onPress?: () => void };
+
+function statusOf(
+  { challenge, completed, challengeId }: TodayItem,
+  today: Today,
+): ComponentProps<typeof Pill> {
+  if (today.date < challenge.startDate)
+    return { accent: 'grey', label: t('challenges.starts', { date: formatDay(challenge.startDate) }) };
+  if (challenge.endDate && challenge.endDate < today.date)
+    return { accent: 'grey', label: t('challenges.ended', { date: formatDay(challenge.endDate) }) };
+  if (today.paidChallengeIds.includes(challengeId))
+    return { accent: 'green', icon: 'checkmark', label: t('challenges.done') };
+  if (completed) return { accent: 'amber', icon: 'time', label: t('challenges.waiting') };
+  const coins = coinsUnderCap(termsOn(challenge, today.date).coinReward, today.coinsEarned, today.coinCap);
+  return { accent: 'amber', label: `+${t('common.coins', { count: coins })}` };
+}
+
+export function GoalCard({ item, today, onPress }: Props): ReactElement {
+  const { challenge, value, goal } = item;
+  const look = kindLooks[challenge.kind];
+  return (
+    <Card onPress={onPress}>
+      <Headline {...look} title={challenge.title} note={challenge.communityName}>
+        <Pill {...statusOf(item, today)} />
+      </Headline>
+      <Row spread>
+        <Text variant="note" color={colors.text}>
+          {t('challenges.progress', { value, goal, unit: challenge.unit })}
+        </Text>
+        <Text
+          variant="label"
+          color={accents[look.accent].text}
+        >{`${Math.min(100, Math.floor((value * 100) / goal))}%`}</Text>
+      </Row>
+      <Bar fraction={value / goal} accent={look.accent} label={challenge.title} />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+
+type Props = PropsWithChildren<{
+  title: string;
+  action: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  status?: { isPending: boolean; error: Error | null };
+}>;
+
+export function ConfirmSheet({ title, action, onConfirm, onClose, status, children }: Props): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {children}
+      {status?.error && <Notice text={status.error.message} />}
+      <Row>
+        <Button grow look="soft" label={t('common.notNow')} onPress={onClose} />
+        <Button grow label={action} busy={status?.isPending} onPress={onConfirm} />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { colors, radius, space } from '../../theme/tokens';
+import { Text } from './Text';
+
+export type FieldProps = Omit<TextInputProps, 'label' | 'error'> & {
+  label: string;
+  error?: string;
+  hideLabel?: boolean;
+};
+
+export function Field({ label, error, hideLabel, ...rest }: FieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      {!hideLabel && <Text variant="title">{label}</Text>}
+      <TextInput
+        mode="outlined"
+        dense
+        aria-label={label}
+        error={Boolean(error)}
+        outlineColor={colors.fieldLine}
+        outlineStyle={styles.outline}
+        style={styles.input}
+        {...rest}
+      />
+      {error && (
+        <Text role="alert" variant="note" color={colors.danger}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+  outline: { borderRadius: radius.card },
+  input: { backgroundColor: colors.card, height: 48 },
+});

@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Pages } from '../../hooks/useApi';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { space } from '../../theme/tokens';
+import { Notice } from './Notice';
+import { Unloaded } from './Unloaded';
+
+type Props<Item> = PropsWithChildren<{
+  pages: Pages<Item>;
+  render: (item: Item) => ReactElement;
+  blank: ReactElement;
+}>;
+
+/** A whole page that is one long list, with `children` above it. */
+export function PagedList<Item extends { id: string }>({
+  pages,
+  render,
+  blank,
+  children,
+}: Props<Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  useRefreshOnFocus(pages.refetch);
+  return (
+    <FlashList
+      data={pages.data}
+      keyExtractor={({ id }) => id}
+      // The key keeps a recycled row from showing another item's state, such as a revealed code.
+      renderItem={({ item }) => (
+        <View key={item.id} style={styles.item}>
+          {render(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {pages.data && pages.error && <Notice text={pages.error.message} />}
+        </View>
+      }
+      ListEmptyComponent={pages.data ? blank : <Unloaded query={pages} />}
+      onEndReached={() => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false }))}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: space.lg, gap: space.md },
+  item: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { TOUCH_SIZE } from '../../theme/tokens';
+
+export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+export function Tappable({ style, ...rest }: TappableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.8, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.5 },
+});

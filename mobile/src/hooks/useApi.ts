@@ -1,0 +1,58 @@
+import type { Answer, Route, Sent, SentArguments } from '@fitness/domain/schemas/api';
+import type { Page } from '@fitness/domain/schemas/fields';
+import type { RequestParts } from '@fitness/domain/schemas/request';
+import {
+  keepPreviousData,
+  onlineManager,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { refresh } from '../services/account';
+import { sendAs } from '../services/http/client';
+import { useAccount } from './accounts/useAccount';
+
+export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
+export type Action<R extends Route> = UseMutationResult<Answer<R>, Error, Sent<R>>;
+type ItemOf<R extends Route> = Answer<R> extends Page<infer Item> ? Item : never;
+
+export function useAnswer<R extends Route>(route: R, ...[sent]: SentArguments<R>): UseQueryResult<Answer<R>> {
+  const { userId } = useAccount();
+  const parts = (sent ?? {}) as RequestParts;
+  return useQuery({ queryKey: [route, parts], queryFn: () => sendAs<Answer<R>>(userId, route, parts) });
+}
+
+export function usePages<R extends Route>(route: R, ...[sent]: SentArguments<R>): Pages<ItemOf<R>> {
+  const { userId } = useAccount();
+  const parts = (sent ?? {}) as RequestParts;
+  return useInfiniteQuery({
+    queryKey: [route, parts],
+    queryFn: ({ pageParam }) =>
+      sendAs<Page<ItemOf<R>>>(userId, route, {
+        ...parts,
+        query: { ...parts.query, cursor: pageParam || undefined },
+      }),
+    initialPageParam: '',
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A write that needs the server now. `outdates` is read again after a failure too, since its reply may be all that was lost. */
+export function useAction<R extends Route>(route: R, outdates: Route[]): Action<R> {
+  const { userId, queries } = useAccount();
+  return useMutation({
+    mutationFn: (sent: Sent<R>) => sendAs<Answer<R>>(userId, route, sent as RequestParts),
+    onSettled: () => void refresh(queries, outdates),
+  });
+}
+
+export function useOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}

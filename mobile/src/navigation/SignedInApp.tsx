@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { Celebrations } from '../components/progress/Celebrations';
+import { Screen } from '../components/ui/Screen';
+import { Unloaded } from '../components/ui/Unloaded';
+import { useProfile } from '../hooks/accounts/useProfile';
+import { RootStack } from './RootStack';
+
+export function SignedInApp(): ReactElement {
+  const profile = useProfile();
+  if (!profile.data)
+    return (
+      <Screen untitled>
+        <Unloaded query={profile} />
+      </Screen>
+    );
+  return (
+    <>
+      <RootStack user={profile.data} />
+      <Celebrations level={profile.data.level} />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import { colors, typography } from '../theme/tokens';
+
+export const titleBar = {
+  headerStyle: { backgroundColor: colors.brand },
+  headerTintColor: colors.onColor,
+  headerTitleStyle: typography.heading,
+  headerShadowVisible: false,
+};

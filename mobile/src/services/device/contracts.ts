@@ -1,0 +1,13 @@
+export interface SecretStorage {
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Host {
+  /** Runs one task of a name at a time, across all open copies of the app. */
+  exclusively(name: string, task: () => Promise<void>): Promise<void>;
+  /** Reports the connection now and at each change, until the returned function is called. */
+  watchConnection(report: (online: boolean) => void): () => void;
+  keepAppForOffline(): void;
+}
