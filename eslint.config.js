@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/__tests__/**', 'backend/test/**', 'e2e/**', 'mobile/jest.setup.js'];

@@ -1,5 +1,5 @@
-import { PASSWORD } from '../backend/test/support/world.ts';
 import { button, expect, logPages, openTab, signIn, test, text } from './support/fixtures.ts';
+import { PASSWORD } from '../backend/test/support/world.ts';
 
 test('a new account joins, completes, earns, redeems and sees its code', async ({
   page,

@@ -10,13 +10,11 @@ declare module 'i18next' {
 }
 
 // React draws text as text, so nothing needs escaping; `skipOnVariables` keeps a member's `{{braces}}` literal.
-void i18next
-  .use(initReactI18next)
-  .init({
-    lng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
-    interpolation: { escapeValue: false, skipOnVariables: true },
-  });
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
 
 export const t = i18next.t;

@@ -5,15 +5,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 
 import { t } from '../i18n';
+import { linking, type RootRoutes } from './routes';
+import { Tabs } from './Tabs';
+import { titleBar } from './titleBar';
 import { OnboardingScreen } from '../screens/accounts/OnboardingScreen';
 import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { ChallengeScreen } from '../screens/challenges/ChallengeScreen';
 import { CommunityScreen } from '../screens/communities/CommunityScreen';
 import { AdminScreen } from '../screens/rewards/AdminScreen';
 import { colors } from '../theme/tokens';
-import { linking, type RootRoutes } from './routes';
-import { Tabs } from './Tabs';
-import { titleBar } from './titleBar';
 
 type Props = { user: User | null };
 

@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/ui/Icon';
 import { t } from '../i18n';
+import type { TabRoutes } from './routes';
+import { titleBar } from './titleBar';
 import { ProfileScreen } from '../screens/accounts/ProfileScreen';
 import { CommunitiesScreen } from '../screens/communities/CommunitiesScreen';
 import { TodayScreen } from '../screens/progress/TodayScreen';
 import { RewardsScreen } from '../screens/rewards/RewardsScreen';
 import { colors, space } from '../theme/tokens';
-import type { TabRoutes } from './routes';
-import { titleBar } from './titleBar';
 
 type Props = { first: keyof TabRoutes };
 

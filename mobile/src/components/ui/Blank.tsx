@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { colors, space } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import type { IconName } from '../../theme/kinds';
+import { colors, space } from '../../theme/tokens';
 
 type Props = PropsWithChildren<{ icon: IconName; title: string; help?: string }>;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { accents, colors, radius, space } from '../../theme/tokens';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { accents, colors, radius, space } from '../../theme/tokens';
 
 const LOOKS = {
   solid: { ground: colors.brand, ink: colors.onColor },

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { colors, radius, shadow, space } from '../../theme/tokens';
 import { Tappable } from './Tappable';
+import { colors, radius, shadow, space } from '../../theme/tokens';
 
 type Props = ViewProps & { onPress?: () => void };
 

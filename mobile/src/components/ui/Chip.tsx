@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, space } from '../../theme/tokens';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import { colors, radius, space } from '../../theme/tokens';
 
 type Props = TappableProps & { label: string; chosen: boolean };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { space, type Accent } from '../../theme/tokens';
 import { Card } from './Card';
 import { Headline } from './Headline';
+import type { IconName } from '../../theme/kinds';
+import { space, type Accent } from '../../theme/tokens';
 
 type Props = { icon: IconName; accent: Accent; value: number; caption: string };
 

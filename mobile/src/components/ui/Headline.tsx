@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import type { Accent } from '../../theme/tokens';
 import { IconDisc } from './IconDisc';
 import { Row } from './Row';
 import { Text } from './Text';
+import type { IconName } from '../../theme/kinds';
+import type { Accent } from '../../theme/tokens';
 
 type Props = PropsWithChildren<{
   icon: IconName;

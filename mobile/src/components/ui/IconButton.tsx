@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { accents, colors, radius } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
+import type { IconName } from '../../theme/kinds';
+import { accents, colors, radius } from '../../theme/tokens';
 
 type Props = TappableProps & { icon: IconName; label: string; ink?: string; ground?: string };
 

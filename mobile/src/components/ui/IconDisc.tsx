@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from './Icon';
 import type { IconName } from '../../theme/kinds';
 import { accents, radius, type Accent } from '../../theme/tokens';
-import { Icon } from './Icon';
 
 type Props = { icon: IconName; accent: Accent; size?: number };
 

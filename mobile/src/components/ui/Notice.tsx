@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { accents, radius, space, type Accent } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
+import type { IconName } from '../../theme/kinds';
+import { accents, radius, space, type Accent } from '../../theme/tokens';
 
 type Props = { text: string; accent?: Accent; icon?: IconName };
 

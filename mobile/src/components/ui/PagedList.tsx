@@ -3,11 +3,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Notice } from './Notice';
+import { Unloaded } from './Unloaded';
 import type { Pages } from '../../hooks/useApi';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { space } from '../../theme/tokens';
-import { Notice } from './Notice';
-import { Unloaded } from './Unloaded';
 
 type Props<Item> = PropsWithChildren<{
   pages: Pages<Item>;

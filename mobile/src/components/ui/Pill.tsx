@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { accents, radius, space, type Accent } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import type { IconName } from '../../theme/kinds';
+import { accents, radius, space, type Accent } from '../../theme/tokens';
 
 type Props = { label: string; accent: Accent; icon?: IconName };
 

@@ -2,11 +2,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { t } from '../../i18n';
-import { colors, COLUMN_WIDTH, radius, space } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { t } from '../../i18n';
+import { colors, COLUMN_WIDTH, radius, space } from '../../theme/tokens';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { t } from '../../i18n';
-import { colors, space } from '../../theme/tokens';
 import { Blank } from './Blank';
 import { Button } from './Button';
+import { t } from '../../i18n';
+import { colors, space } from '../../theme/tokens';
 
 type Props = { query: { error: Error | null; isPaused: boolean; refetch: () => unknown } };
 

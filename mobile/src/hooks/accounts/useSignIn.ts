@@ -1,9 +1,9 @@
 import type { Body } from '@fitness/domain/schemas/api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useAccount } from './useAccount';
 import { send } from '../../services/http/client';
 import { saveTokens } from '../../services/signIn';
-import { useAccount } from './useAccount';
 
 export type EntryMode = 'signIn' | 'signUp';
 
