@@ -1,5 +1,5 @@
-import { audit } from '../services/audit/audit.ts';
 import { withData } from './withData.ts';
+import { audit } from '../services/audit/audit.ts';
 
 const OFFENDERS_SHOWN = 10;
 

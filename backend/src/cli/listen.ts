@@ -16,7 +16,8 @@ export async function listen(runtime: Runtime, { sampleData }: { sampleData: boo
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
   const app = await buildApp(runtime, { webRoot, sampleData, logger: { level: 'warn' } });
 
-  const doChores = (): void => void runChores(runtime).catch((error: unknown) => app.log.error({ err: error }, 'A chore failed'));
+  const doChores = (): void =>
+    void runChores(runtime).catch((error: unknown) => app.log.error({ err: error }, 'A chore failed'));
   const timer = setInterval(doChores, CHORE_INTERVAL_MS);
   app.addHook('onClose', () => {
     clearInterval(timer);

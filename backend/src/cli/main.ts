@@ -3,7 +3,14 @@ import { Command } from 'commander';
 import { Problem, StartupError } from '../core/errors.ts';
 
 // Each command loads on demand, so that `--help` and the small ones start at once.
-const program = new Command('fitness-community').description('The Fitness Challenge Community server. Settings come from the environment.');
+const program = new Command('fitness-community').description(
+  'The Fitness Challenge Community server. Settings come from the environment.',
+);
+
+program
+  .command('demo')
+  .description('serve on loopback with sample content, in a data folder of its own')
+  .action(async () => (await import('./demo.ts')).demo());
 
 program
   .command('serve')

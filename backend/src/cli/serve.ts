@@ -1,6 +1,6 @@
+import { listen } from './listen.ts';
 import { readSettings } from '../core/settings.ts';
 import { openRuntime } from '../services/runtime.ts';
-import { listen } from './listen.ts';
 
 export async function serve({ memory }: { memory?: boolean }): Promise<void> {
   const runtime = openRuntime(readSettings(process.env), { storage: memory ? 'memory' : 'disk' });

@@ -5,7 +5,9 @@ import { openRuntime, type Runtime } from '../services/runtime.ts';
 const LOCK_WAIT_MS = 30_000;
 
 /** Runs a one-off command on the server's data folder. */
-export async function withData<Result>(command: (runtime: Runtime) => Result | Promise<Result>): Promise<Result> {
+export async function withData<Result>(
+  command: (runtime: Runtime) => Result | Promise<Result>,
+): Promise<Result> {
   const runtime = openRuntime(readSettings(process.env), { storage: 'existing', lockWaitMs: LOCK_WAIT_MS });
   try {
     return await command(runtime);
