@@ -92,3 +92,14 @@ test('an expired access token is renewed, and the next account sees nothing of t
   await signIn(page, await world.member());
   await expect(page.getByTestId('figure-Coins')).not.toContainText('77');
 });
+
+test('steps typed with a thousands mark are read and shown as thousands', async ({ page, world }) => {
+  const member = await world.member();
+  await member.take(await world.challenge({ title: 'Long walk', kind: 'steps', goal: 12_000 }));
+  await signIn(page, member);
+  await button(page, 'Add or log').click();
+  await button(page, 'Log Long walk').click();
+  await page.getByLabel('Add steps').fill('10,000');
+  await button(page, 'Log').click();
+  await expect(text(page, '10,000 / 12,000 steps')).toBeVisible();
+});

@@ -23,7 +23,10 @@ describe('completing', () => {
     await member.take(await world.challenge({ goal: 10 }), await world.challenge({ goal: 30 }));
 
     await member.log('reading', 15);
-    expect((await member.today()).challenges).toMatchObject([{ value: 15, completed: true }, { value: 15, completed: false }]);
+    expect((await member.today()).challenges).toMatchObject([
+      { value: 15, completed: true },
+      { value: 15, completed: false },
+    ]);
     await member.log('reading', 15);
     await member.log('reading', 15);
     expect(await member.me()).toMatchObject({ xp: 40, coins: 20, streakCurrent: 1 });
@@ -56,7 +59,11 @@ describe('completing', () => {
     for (const goal of [1, 2, 3, 4]) await member.take(await world.challenge({ goal, coinReward: 20 }));
     await member.log('reading', 4);
     expect(await member.me()).toMatchObject({ xp: 80, coins: 50, level: 2 });
-    expect((await member.call('GET /me/ledger')).items).toMatchObject([{ delta: 10, withheld: 10, balance: 50 }, { delta: 20 }, { delta: 20 }]);
+    expect((await member.call('GET /me/ledger')).items).toMatchObject([
+      { delta: 10, withheld: 10, balance: 50 },
+      { delta: 20 },
+      { delta: 20 },
+    ]);
   });
 
   test('undo lowers the value, and what was paid stays paid once', async () => {
@@ -91,15 +98,41 @@ describe('completing', () => {
       await world.challenge({ kind: 'nutrition', goal: 40, unit: 'g protein' }),
     );
     const start = Date.parse('2027-03-10T11:00:00Z');
-    const route = Array.from({ length: 101 }, (_, i): [number, number, number] => [50 + i / 10_000, 8, start + i * 9000]);
+    const route = Array.from({ length: 101 }, (_, i): [number, number, number] => [
+      50 + i / 10_000,
+      8,
+      start + i * 9000,
+    ]);
     const walk = await member.call('POST /activities', {
-      body: { clientId: 'w', type: 'walk', startedAt: '2027-03-10T11:00:00Z', endedAt: '2027-03-10T11:15:00Z', route },
+      body: {
+        clientId: 'w',
+        type: 'walk',
+        startedAt: '2027-03-10T11:00:00Z',
+        endedAt: '2027-03-10T11:15:00Z',
+        route,
+      },
     });
     for (const clientId of ['eggs', 'skyr']) {
-      await member.call('POST /food', { body: { clientId, meal: 'breakfast', name: clientId, grams: 150, kcal: 200, proteinG: 20, carbsG: 5, fatG: 9 } });
+      await member.call('POST /food', {
+        body: {
+          clientId,
+          meal: 'breakfast',
+          name: clientId,
+          grams: 150,
+          kcal: 200,
+          proteinG: 20,
+          carbsG: 5,
+          fatG: 9,
+        },
+      });
     }
     expect(walk).toMatchObject({ distanceM: 1112, durationS: 900 });
-    expect((await member.today()).challenges.map(({ completed }) => completed)).toEqual([true, false, false, true]);
+    expect((await member.today()).challenges.map(({ completed }) => completed)).toEqual([
+      true,
+      false,
+      false,
+      true,
+    ]);
   });
 });
 
@@ -127,7 +160,11 @@ describe('days', () => {
     }
     await member.log('reading', 20);
     if (order === 'Tuesday first') await monday();
-    expect(await member.me()).toMatchObject({ streakCurrent: 6, streakBest: 6, lastStreakDate: '2027-03-09' });
+    expect(await member.me()).toMatchObject({
+      streakCurrent: 6,
+      streakBest: 6,
+      lastStreakDate: '2027-03-09',
+    });
   });
 
   test('a log pays 7 days late; an older one is unpaid history; a future one counts now', async () => {
@@ -136,8 +173,11 @@ describe('days', () => {
     const challenge = await world.challenge();
     await member.take(challenge);
     world.clock.set('2027-03-20T12:00:00Z');
-    for (const day of ['12', '13', '25']) await member.log('reading', 20, { occurredAt: `2027-03-${day}T12:00:00Z` });
-    const { days } = await member.call('GET /me/challenges/:challengeId/history', { params: { challengeId: challenge.id } });
+    for (const day of ['12', '13', '25'])
+      await member.log('reading', 20, { occurredAt: `2027-03-${day}T12:00:00Z` });
+    const { days } = await member.call('GET /me/challenges/:challengeId/history', {
+      params: { challengeId: challenge.id },
+    });
     expect(days.filter(({ value }) => value > 0)).toMatchObject([
       { date: '2027-03-12', xpGranted: 0 },
       { date: '2027-03-13', xpGranted: 20 },
@@ -202,7 +242,9 @@ describe('adding and removing', () => {
     await member.log('reading', 20);
     await member.call('DELETE /communities/:id/membership', { params: { id: challenge.communityId } });
     await member.log('reading', 20);
-    const { days } = await member.call('GET /me/challenges/:challengeId/history', { params: { challengeId: challenge.id } });
+    const { days } = await member.call('GET /me/challenges/:challengeId/history', {
+      params: { challengeId: challenge.id },
+    });
     expect((await member.today()).challenges).toEqual([]);
     expect(days.at(-1)).toMatchObject({ value: 20, completed: true });
     expect(await member.me()).toMatchObject({ coins: 10 });

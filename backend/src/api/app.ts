@@ -20,7 +20,10 @@ export interface AppOptions {
   logger?: FastifyServerOptions['logger'];
 }
 
-export async function buildApp(runtime: Runtime, { webRoot, sampleData = false, logger }: AppOptions = {}): Promise<FastifyInstance> {
+export async function buildApp(
+  runtime: Runtime,
+  { webRoot, sampleData = false, logger }: AppOptions = {},
+): Promise<FastifyInstance> {
   const app = fastify({
     logger,
     bodyLimit: 64_000,
@@ -30,9 +33,14 @@ export async function buildApp(runtime: Runtime, { webRoot, sampleData = false, 
   });
   enforceSchemas(app);
   app.setErrorHandler(sendProblem);
-  app.setNotFoundHandler((request, reply) => sendProblem(new Problem(404, 'not_found', 'There is no such route.'), request, reply));
+  app.setNotFoundHandler((request, reply) =>
+    sendProblem(new Problem(404, 'not_found', 'There is no such route.'), request, reply),
+  );
 
-  await app.register(rateLimit, { global: false, keyGenerator: (request) => request.caller?.userId ?? normalizeIP(request.ip) });
+  await app.register(rateLimit, {
+    global: false,
+    keyGenerator: (request) => request.caller?.userId ?? normalizeIP(request.ip),
+  });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -49,7 +57,8 @@ export async function buildApp(runtime: Runtime, { webRoot, sampleData = false, 
 
   if (webRoot) {
     await app.register(webApp, { prefix: '/app', root: webRoot });
-    for (const url of ['/', '/app']) app.get(url, { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+    for (const url of ['/', '/app'])
+      app.get(url, { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
   }
   return app;
 }

@@ -19,7 +19,12 @@ export interface FieldError {
 }
 
 export function invalid(...errors: FieldError[]): Problem {
-  return new Problem(400, 'invalid_input', errors.map(({ field, message }) => `${field}: ${message}`).join('; '), { errors });
+  return new Problem(
+    400,
+    'invalid_input',
+    errors.map(({ field, message }) => `${field}: ${message}`).join('; '),
+    { errors },
+  );
 }
 
 /** A value that is well formed, but clashes with what is stored. */
@@ -32,7 +37,10 @@ export function forbidden(detail: string): Problem {
 }
 
 export function unavailable(cause: unknown): Problem {
-  return Object.assign(new Problem(503, 'unavailable', 'The server could not save this just now. Try again.'), { cause });
+  return Object.assign(
+    new Problem(503, 'unavailable', 'The server could not save this just now. Try again.'),
+    { cause },
+  );
 }
 
 /** Another member's record is "not found" too, so that ids give nothing away. */

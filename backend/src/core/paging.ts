@@ -6,16 +6,24 @@ import { invalid } from './errors.ts';
 /** Fetch this many rows: the extra one shows that another page follows. */
 export const PAGE_FETCH = PAGE_SIZE + 1;
 
-export function toPage<Row, Item>(rows: Row[], positionOf: (row: Row) => unknown, describe: (row: Row) => Item): Page<Item> {
+export function toPage<Row, Item>(
+  rows: Row[],
+  positionOf: (row: Row) => unknown,
+  describe: (row: Row) => Item,
+): Page<Item> {
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE).map((row) => describe(row)),
-    nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url'),
+    nextCursor:
+      last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url'),
   };
 }
 
 /** The position that `toPage` wrote, or undefined for the first page. */
-export function readCursor<Position>(cursor: string | undefined, shape: z.ZodType<Position>): Position | undefined {
+export function readCursor<Position>(
+  cursor: string | undefined,
+  shape: z.ZodType<Position>,
+): Position | undefined {
   if (!cursor) return undefined;
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));

@@ -7,7 +7,10 @@ export function requestHashOf(request: object): string {
 }
 
 /** Whether `earlier`, found by the request's `clientId`, was made by this same request. */
-export function isRepeat<Row extends { requestHash: string }>(earlier: Row | undefined, request: object): earlier is Row {
+export function isRepeat<Row extends { requestHash: string }>(
+  earlier: Row | undefined,
+  request: object,
+): earlier is Row {
   if (!earlier) return false;
   if (earlier.requestHash === requestHashOf(request)) return true;
   throw new Problem(409, 'client_id_reused', 'That clientId was already used for a different request.');

@@ -10,10 +10,6 @@ const environment = z.object({
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   TRUST_PROXY: z.string().default('loopback'),
   BILLING: z.enum(['none', 'local']).default('none'),
-  COACH_URL: z.url({ protocol: /^https?$/ }).optional(),
-  COACH_MODEL: z.string().optional(),
-  COACH_KEY: z.string().optional(),
-  LIVE_BETA: z.stringbool().default(false),
 });
 
 export type Settings = z.infer<typeof environment>;
@@ -23,5 +19,7 @@ export function readSettings(variables: Record<string, string | undefined>): Set
   const set = Object.entries(variables).filter(([, value]) => value?.trim());
   const result = environment.safeParse(Object.fromEntries(set));
   if (result.success) return result.data;
-  throw new StartupError(result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'));
+  throw new StartupError(
+    result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
+  );
 }

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { comparisonKey } from '@fitness/domain/rules/names';
 import Database from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
@@ -14,6 +15,8 @@ export function openDatabase(path: string, lockWaitMs: number = LOCK_WAIT_MS): D
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('temp_store = MEMORY');
+  // SQLite's own lower() knows only ASCII.
+  sqlite.function('comparison_key', { deterministic: true }, comparisonKey);
   const db = drizzle(sqlite, { casing: 'snake_case' });
   migrate(db, { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) });
   sqlite.pragma(`busy_timeout = ${lockWaitMs}`);

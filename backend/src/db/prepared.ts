@@ -1,6 +1,11 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteColumn, SQLiteInsertValue, SQLiteTable, SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
+import type {
+  SQLiteColumn,
+  SQLiteInsertValue,
+  SQLiteTable,
+  SQLiteUpdateSetSource,
+} from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './connection.ts';
 
@@ -20,11 +25,18 @@ export function param(name: string): SQL {
 }
 
 /** A prepared insert of whole rows. With a `key`, it overwrites the row that has that key. */
-export function rowWriter<Table extends SQLiteTable>(table: Table, key?: SQLiteColumn[]): (db: Db, row: Table['$inferSelect']) => void {
+export function rowWriter<Table extends SQLiteTable>(
+  table: Table,
+  key?: SQLiteColumn[],
+): (db: Db, row: Table['$inferSelect']) => void {
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const values = Object.fromEntries(columns.map(([name]) => [name, sql.placeholder(name)])) as SQLiteInsertValue<Table>;
+  const values = Object.fromEntries(
+    columns.map(([name]) => [name, sql.placeholder(name)]),
+  ) as SQLiteInsertValue<Table>;
   const overwrite = Object.fromEntries(
-    columns.filter(([, column]) => !key?.includes(column)).map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
+    columns
+      .filter(([, column]) => !key?.includes(column))
+      .map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
   ) as SQLiteUpdateSetSource<Table>;
   const statement = prepared((db) => {
     const insert = db.insert(table).values(values);

@@ -42,9 +42,14 @@ export const tokens = sqliteTable(
   {
     hash: text().primaryKey(),
     use: text({ enum: ['access', 'refresh'] }).notNull(),
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     deviceId: text().notNull(),
     expiresAt: text().notNull(),
   },
-  (table) => [index('tokens_by_device').on(table.userId, table.deviceId), index('tokens_by_expiry').on(table.expiresAt)],
+  (table) => [
+    index('tokens_by_device').on(table.userId, table.deviceId),
+    index('tokens_by_expiry').on(table.expiresAt),
+  ],
 );

@@ -8,7 +8,9 @@ export const activities = sqliteTable(
   'activities',
   {
     id: text().primaryKey(),
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     type: text({ enum: ACTIVITY_TYPES }).notNull(),

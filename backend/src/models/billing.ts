@@ -8,7 +8,9 @@ export const tierPeriods = sqliteTable(
   'tier_periods',
   {
     id: text().primaryKey(),
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     tier: text({ enum: TIERS }).notNull(),
     firstDay: text().notNull(),
     lastDay: text().notNull(),

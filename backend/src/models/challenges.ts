@@ -8,7 +8,9 @@ export const challenges = sqliteTable(
   'challenges',
   {
     id: text().primaryKey(),
-    communityId: text().notNull().references(() => communities.id),
+    communityId: text()
+      .notNull()
+      .references(() => communities.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     title: text().notNull(),

@@ -9,7 +9,9 @@ export const ledger = sqliteTable(
   'ledger',
   {
     id: integer().primaryKey(),
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     delta: integer().notNull(),
     reason: text({ enum: LEDGER_REASONS }).notNull(),
     refId: text().notNull(),

@@ -9,7 +9,9 @@ export const communities = sqliteTable(
   'communities',
   {
     id: text().primaryKey(),
-    creatorId: text().notNull().references(() => users.id),
+    creatorId: text()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     name: text().notNull(),
@@ -17,8 +19,6 @@ export const communities = sqliteTable(
     coverUrl: text(),
     priceTier: text({ enum: PRICE_TIERS }).notNull(),
     memberCount: integer().notNull().default(0),
-    coinsStoppedAt: text(),
-    hiddenAt: text(),
     createdAt: text().notNull(),
   },
   (table) => [
@@ -31,8 +31,12 @@ export type CommunityRow = typeof communities.$inferSelect;
 export const memberships = sqliteTable(
   'memberships',
   {
-    userId: text().notNull().references(() => users.id),
-    communityId: text().notNull().references(() => communities.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    communityId: text()
+      .notNull()
+      .references(() => communities.id),
     status: text({ enum: MEMBERSHIP_STATUSES }).notNull(),
     paid: integer({ mode: 'boolean' }).notNull(),
     joinedAt: text().notNull(),
@@ -40,6 +44,9 @@ export const memberships = sqliteTable(
     /** Lapses that a renewal has ended. A late log from inside one doesn't count. */
     pastLapses: text({ mode: 'json' }).$type<Lapse[]>().notNull().default([]),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.communityId] }), index('memberships_by_community').on(table.communityId)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.communityId] }),
+    index('memberships_by_community').on(table.communityId),
+  ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

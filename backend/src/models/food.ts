@@ -8,7 +8,9 @@ export const foodEntries = sqliteTable(
   'food_entries',
   {
     id: text().primaryKey(),
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     date: text().notNull(),
@@ -22,5 +24,8 @@ export const foodEntries = sqliteTable(
     method: text({ enum: FOOD_METHODS }).notNull(),
     productCode: text(),
   },
-  (table) => [uniqueIndex('food_by_client_id').on(table.userId, table.clientId), index('food_by_day').on(table.userId, table.date)],
+  (table) => [
+    uniqueIndex('food_by_client_id').on(table.userId, table.clientId),
+    index('food_by_day').on(table.userId, table.date),
+  ],
 );

@@ -10,7 +10,9 @@ import { communities } from './communities.ts';
 export const logs = sqliteTable(
   'logs',
   {
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     source: text({ enum: SOURCES }).notNull(),
     requestHash: text().notNull(),
@@ -21,7 +23,10 @@ export const logs = sqliteTable(
     occurredAt: text().notNull(),
     undone: integer({ mode: 'boolean' }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.clientId, table.source] }), index('logs_by_day').on(table.userId, table.date)],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.clientId, table.source] }),
+    index('logs_by_day').on(table.userId, table.date),
+  ],
 );
 export type LogRow = typeof logs.$inferSelect;
 
@@ -29,7 +34,9 @@ export type LogRow = typeof logs.$inferSelect;
 export const dailyTotals = sqliteTable(
   'daily_totals',
   {
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     date: text().notNull(),
     track: text().notNull(),
     health: real().notNull(),
@@ -42,9 +49,13 @@ export const dailyTotals = sqliteTable(
 export const dailyProgress = sqliteTable(
   'daily_progress',
   {
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     date: text().notNull(),
-    challengeId: text().notNull().references(() => challenges.id),
+    challengeId: text()
+      .notNull()
+      .references(() => challenges.id),
     value: real().notNull(),
     completedAt: text(),
     xpGranted: integer().notNull(),
@@ -57,7 +68,9 @@ export const dailyProgress = sqliteTable(
 export const activeDays = sqliteTable(
   'active_days',
   {
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     date: text().notNull(),
     xp: integer().notNull(),
     coins: integer().notNull(),
@@ -71,9 +84,13 @@ export const activeDays = sqliteTable(
 export const scores = sqliteTable(
   'scores',
   {
-    communityId: text().notNull().references(() => communities.id),
+    communityId: text()
+      .notNull()
+      .references(() => communities.id),
     board: text().notNull(),
-    userId: text().notNull().references(() => users.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
     xp: integer().notNull(),
     /** The number of the grant that brought the score here. The lower one wins a tie. */
     reached: integer().notNull(),

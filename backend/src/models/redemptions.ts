@@ -1,5 +1,5 @@
 import { REDEMPTION_STATUSES, REWARD_KINDS } from '@fitness/domain/schemas/rewards';
-import { blob, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { users } from './accounts.ts';
 import { rewards } from './rewards.ts';
@@ -8,30 +8,22 @@ export const redemptions = sqliteTable(
   'redemptions',
   {
     id: text().primaryKey(),
-    userId: text().notNull().references(() => users.id),
-    rewardId: text().notNull().references(() => rewards.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    rewardId: text()
+      .notNull()
+      .references(() => rewards.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     // As the reward stood when it was redeemed.
     title: text().notNull(),
     kind: text({ enum: REWARD_KINDS }).notNull(),
-    faceValue: integer(),
-    currency: text(),
     coins: integer().notNull(),
     status: text({ enum: REDEMPTION_STATUSES }).notNull(),
     note: text(),
     reason: text(),
     cancelled: integer({ mode: 'boolean' }).notNull().default(false),
-    /** An item's delivery address, as JSON sealed by the vault. */
-    sealedAddress: blob({ mode: 'buffer' }),
-    /** The member's open report that the code doesn't work. */
-    problem: text(),
-    problemAt: text(),
-    /** When an operator last sent a new code or answered a report. */
-    replacedAt: text(),
-    /** An operator has changed it since the member last looked. */
-    unseen: integer({ mode: 'boolean' }).notNull().default(false),
-    usedAt: text(),
     createdAt: text().notNull(),
     endedAt: text(),
   },

@@ -1,4 +1,4 @@
-import { DELIVERIES, REWARD_CATEGORIES, REWARD_KINDS } from '@fitness/domain/schemas/rewards';
+import { DELIVERIES, REWARD_KINDS } from '@fitness/domain/schemas/rewards';
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
@@ -8,28 +8,21 @@ export const rewards = sqliteTable(
   'rewards',
   {
     id: text().primaryKey(),
-    createdBy: text().notNull().references(() => users.id),
+    createdBy: text()
+      .notNull()
+      .references(() => users.id),
     clientId: text().notNull(),
     requestHash: text().notNull(),
     title: text().notNull(),
-    brand: text().notNull(),
-    category: text({ enum: REWARD_CATEGORIES }).notNull().default('other'),
     kind: text({ enum: REWARD_KINDS }).notNull(),
     delivery: text({ enum: DELIVERIES }).notNull(),
     coinCost: integer().notNull(),
-    /** For manual delivery. A pool's stock is its free codes. */
     stock: integer().notNull(),
-    faceValue: integer(),
-    currency: text(),
-    countries: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
-    minLevel: integer().notNull().default(1),
-    terms: text().notNull().default(''),
-    howToUse: text().notNull().default(''),
-    expectedDelivery: text().notNull().default(''),
-    imageUrl: text(),
-    archivedAt: text(),
     createdAt: text().notNull(),
   },
-  (table) => [uniqueIndex('rewards_by_client_id').on(table.createdBy, table.clientId), check('stock_not_negative', sql`${table.stock} >= 0`)],
+  (table) => [
+    uniqueIndex('rewards_by_client_id').on(table.createdBy, table.clientId),
+    check('stock_not_negative', sql`${table.stock} >= 0`),
+  ],
 );
 export type RewardRow = typeof rewards.$inferSelect;

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { Context, Store } from './context.ts';
 import { systemClock, type Clock } from '../core/clock.ts';
 import { StartupError } from '../core/errors.ts';
 import { loadKey } from '../core/keyFile.ts';
@@ -9,7 +10,6 @@ import type { Settings } from '../core/settings.ts';
 import { createVault, KEY_BYTES } from '../core/vault.ts';
 import { openDatabase } from '../db/connection.ts';
 import { createWriteQueue } from '../db/writeQueue.ts';
-import type { Context, Store } from './context.ts';
 
 export const DATABASE_FILE = 'app.sqlite';
 export const KEY_FILE = 'secret.key';
@@ -31,12 +31,16 @@ function locateData(directory: string, storage: RuntimeOptions['storage']): { pa
   if (storage === 'memory') return { path: ':memory:', key: randomBytes(KEY_BYTES) };
   const path = join(directory, DATABASE_FILE);
   const isNew = !existsSync(path);
-  if (isNew && storage === 'existing') throw new StartupError(`There is no database at ${path}. Set DATA_DIR to the server's folder.`);
+  if (isNew && storage === 'existing')
+    throw new StartupError(`There is no database at ${path}. Set DATA_DIR to the server's folder.`);
   mkdirSync(directory, { recursive: true, mode: 0o700 });
   return { path, key: loadKey(join(directory, KEY_FILE), { mayCreate: isNew }) };
 }
 
-export function openRuntime(settings: Settings, { storage, clock = systemClock, lockWaitMs }: RuntimeOptions): Runtime {
+export function openRuntime(
+  settings: Settings,
+  { storage, clock = systemClock, lockWaitMs }: RuntimeOptions,
+): Runtime {
   const { path, key } = locateData(settings.DATA_DIR, storage);
   const vault = createVault(key);
   const db = openDatabase(path, lockWaitMs);

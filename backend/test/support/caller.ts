@@ -18,15 +18,18 @@ export class Visitor {
   async attempt(route: Route, parts: RequestParts = {}) {
     const { method, url } = locate(route, parts);
     const token = this.accessToken();
-    const isFile = parts.body instanceof Uint8Array;
     const response = await this.app.inject({
       method: method as 'GET',
       url,
-      headers: { 'content-type': isFile ? 'application/octet-stream' : 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-      payload: parts.body instanceof Uint8Array ? Buffer.from(parts.body) : JSON.stringify(parts.body),
+      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
+      payload: JSON.stringify(parts.body),
     });
     const isJson = String(response.headers['content-type']).includes('json');
-    return { status: response.statusCode, headers: response.headers, body: isJson ? response.json() : response.rawPayload };
+    return {
+      status: response.statusCode,
+      headers: response.headers,
+      body: isJson ? response.json() : response.rawPayload,
+    };
   }
 
   /** Throws unless the request succeeds. */
@@ -60,11 +63,17 @@ export class Member extends Visitor {
   }
 
   add({ id }: Challenge, occurredAt?: string) {
-    return this.call('PUT /me/challenges/:challengeId', { params: { challengeId: id }, body: { occurredAt } });
+    return this.call('PUT /me/challenges/:challengeId', {
+      params: { challengeId: id },
+      body: { occurredAt },
+    });
   }
 
   remove({ id }: Challenge, occurredAt?: string) {
-    return this.call('DELETE /me/challenges/:challengeId', { params: { challengeId: id }, body: { occurredAt } });
+    return this.call('DELETE /me/challenges/:challengeId', {
+      params: { challengeId: id },
+      body: { occurredAt },
+    });
   }
 
   /** Joins each challenge's community and adds the challenge. */
@@ -76,10 +85,14 @@ export class Member extends Visitor {
   }
 
   log(kind: Kind, value: number, rest: Partial<Sent<'POST /progress'>['body']> = {}) {
-    return this.call('POST /progress', { body: { clientId: randomUUID(), kind, value, source: 'manual', ...rest } });
+    return this.call('POST /progress', {
+      body: { clientId: randomUUID(), kind, value, source: 'manual', ...rest },
+    });
   }
 
   redeem({ id, coinCost }: Reward, rest: Partial<Sent<'POST /redemptions'>['body']> = {}) {
-    return this.call('POST /redemptions', { body: { clientId: randomUUID(), rewardId: id, coinCost, ...rest } });
+    return this.call('POST /redemptions', {
+      body: { clientId: randomUUID(), rewardId: id, coinCost, ...rest },
+    });
   }
 }

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { KIND_RULES } from '@fitness/domain/rules/kinds';
 import type { Sent } from '@fitness/domain/schemas/api';
 
+import { Member, Visitor } from './caller.ts';
+import { TestClock } from './clock.ts';
 import { buildApp, type AppOptions } from '../../src/api/app.ts';
 import { hashPassword } from '../../src/core/passwords.ts';
 import { readSettings } from '../../src/core/settings.ts';
@@ -12,8 +14,6 @@ import { issueTokens } from '../../src/services/accounts/tokens.ts';
 import { audit } from '../../src/services/audit/audit.ts';
 import { moveCoins } from '../../src/services/coins/ledger.ts';
 import { openRuntime } from '../../src/services/runtime.ts';
-import { Member, Visitor } from './caller.ts';
-import { TestClock } from './clock.ts';
 
 export const PASSWORD = 'correct horse battery';
 const passwordHash = hashPassword(PASSWORD);
@@ -28,17 +28,29 @@ export interface WorldOptions extends AppOptions {
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 /** The real backend on real SQLite, with a clock that the test moves. It starts on a Wednesday at noon. */
-export async function createWorld({ start = '2027-03-10T12:00:00.000Z', timezone = 'UTC', env = {}, ...appOptions }: WorldOptions = {}) {
+export async function createWorld({
+  start = '2027-03-10T12:00:00.000Z',
+  timezone = 'UTC',
+  env = {},
+  ...appOptions
+}: WorldOptions = {}) {
   const clock = new TestClock();
   clock.set(start);
-  const runtime = openRuntime(readSettings({ RATE_LIMIT_SCALE: '1000', ...env }), { storage: env.DATA_DIR ? 'disk' : 'memory', clock: clock.now });
+  const runtime = openRuntime(readSettings({ RATE_LIMIT_SCALE: '1000', ...env }), {
+    storage: env.DATA_DIR ? 'disk' : 'memory',
+    clock: clock.now,
+  });
   const app = await buildApp(runtime, { logger: { level: 'error' }, ...appOptions });
   let people = 0;
   let firstCreator: Promise<Member> | undefined;
   let firstOperator: Promise<Member> | undefined;
   let firstCommunity: Promise<{ id: string }> | undefined;
 
-  async function member({ coins = 0, timezone: zone = timezone, ...profile }: { coins?: number } & NonNullable<Sent<'PATCH /me'>['body']> = {}) {
+  async function member({
+    coins = 0,
+    timezone: zone = timezone,
+    ...profile
+  }: { coins?: number } & NonNullable<Sent<'PATCH /me'>['body']> = {}) {
     const name = `person${++people}`;
     const email = `${name}@example.com`;
     const account = { email, passwordHash: await passwordHash, timezone: zone };
@@ -47,7 +59,8 @@ export async function createWorld({ start = '2027-03-10T12:00:00.000Z', timezone
     const accessToken = () => {
       const now = Date.parse(clock.now());
       // Stays signed in however far the clock has moved.
-      if (Math.abs(now - token.issuedAt) > 600_000) token = { text: runtime.read((ctx) => issueTokens(ctx, id)).accessToken, issuedAt: now };
+      if (Math.abs(now - token.issuedAt) > 600_000)
+        token = { text: runtime.read((ctx) => issueTokens(ctx, id)).accessToken, issuedAt: now };
       return token.text;
     };
     const person = new Member(app, accessToken, id, email);
@@ -57,7 +70,15 @@ export async function createWorld({ start = '2027-03-10T12:00:00.000Z', timezone
   }
 
   function giveCoins({ id }: Member, coins: number) {
-    return runtime.write((ctx) => moveCoins(ctx, { userId: id, delta: coins, reason: 'bug_report', refId: randomUUID(), title: 'Test coins' }));
+    return runtime.write((ctx) =>
+      moveCoins(ctx, {
+        userId: id,
+        delta: coins,
+        reason: 'bug_report',
+        refId: randomUUID(),
+        title: 'Test coins',
+      }),
+    );
   }
 
   async function newOperator() {
@@ -70,20 +91,48 @@ export async function createWorld({ start = '2027-03-10T12:00:00.000Z', timezone
   const operator = () => (firstOperator ??= newOperator());
 
   async function community(fields: Partial<Sent<'POST /communities'>['body']> = {}) {
-    const body = { clientId: randomUUID(), name: 'Page Turners', description: 'A little every day.', priceTier: 'free' as const, ...fields };
+    const body = {
+      clientId: randomUUID(),
+      name: 'Page Turners',
+      description: 'A little every day.',
+      priceTier: 'free' as const,
+      ...fields,
+    };
     return (await creator()).call('POST /communities', { body });
   }
 
   /** By default 20 pages for 20 XP and 10 coins, in one shared free community. */
-  async function challenge({ communityId, kind = 'reading', ...fields }: Partial<Sent<'POST /communities/:id/challenges'>['body']> & { communityId?: string } = {}) {
+  async function challenge({
+    communityId,
+    kind = 'reading',
+    ...fields
+  }: Partial<Sent<'POST /communities/:id/challenges'>['body']> & { communityId?: string } = {}) {
     const id = communityId ?? (await (firstCommunity ??= community())).id;
     const unit = KIND_RULES[kind].units[0] ?? 'times';
-    const body = { clientId: randomUUID(), title: 'Twenty pages', kind, goal: 20, unit, xpReward: 20, coinReward: 10, startDate: '2020-01-01', ...fields };
+    const body = {
+      clientId: randomUUID(),
+      title: 'Twenty pages',
+      kind,
+      goal: 20,
+      unit,
+      xpReward: 20,
+      coinReward: 10,
+      startDate: '2020-01-01',
+      ...fields,
+    };
     return (await creator()).call('POST /communities/:id/challenges', { params: { id }, body });
   }
 
   async function reward(fields: Partial<Sent<'POST /admin/rewards'>['body']> = {}) {
-    const body = { clientId: randomUUID(), title: 'Coffee card', kind: 'gift_card' as const, coinCost: 100, delivery: 'manual' as const, stock: 10, ...fields };
+    const body = {
+      clientId: randomUUID(),
+      title: 'Coffee card',
+      kind: 'gift_card' as const,
+      coinCost: 100,
+      delivery: 'manual' as const,
+      stock: 10,
+      ...fields,
+    };
     return (await operator()).call('POST /admin/rewards', { body });
   }
 

@@ -15,11 +15,15 @@ export interface EarlierTerms extends Terms {
 
 /** `earlierTerms` is in order of `until`; the challenge's own fields are its newest terms. */
 export function termsOn(challenge: Terms & { earlierTerms: readonly EarlierTerms[] }, day: Day): Terms {
-  const { goal, xpReward, coinReward } = challenge.earlierTerms.find(({ until }) => day <= until) ?? challenge;
+  const { goal, xpReward, coinReward } =
+    challenge.earlierTerms.find(({ until }) => day <= until) ?? challenge;
   return { goal, xpReward, coinReward };
 }
 
-export function isRunning({ startDate, endDate }: { startDate: Day; endDate: Day | null }, day: Day): boolean {
+export function isRunning(
+  { startDate, endDate }: { startDate: Day; endDate: Day | null },
+  day: Day,
+): boolean {
   return startDate <= day && (endDate === null || day <= endDate);
 }
 

@@ -39,7 +39,9 @@ export function cutoffByChanges(changes: readonly PickChange[], day: Day): Cutof
 
 /** A renewal counts its whole day, as an add does. */
 export function cutoffByLapses(lapses: readonly Lapse[], day: Day, zone: string): Cutoff {
-  const lapse = lapses.find(({ from, to }) => dayOf(from, zone) <= day && (to === null || day < dayOf(to, zone)));
+  const lapse = lapses.find(
+    ({ from, to }) => dayOf(from, zone) <= day && (to === null || day < dayOf(to, zone)),
+  );
   if (!lapse) return WHOLE_DAY;
   return dayOf(lapse.from, zone) === day ? lapse.from : null;
 }

@@ -20,7 +20,12 @@ function formatterFor(zone: string): Intl.DateTimeFormat {
   const key = zone.toLowerCase();
   let formatter = formatters.get(key);
   if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', { timeZone: zone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone: zone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
     formatters.set(key, formatter);
   }
   return formatter;

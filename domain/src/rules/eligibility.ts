@@ -24,6 +24,7 @@ export function obstacleTo(offer: Offer, redeemer: Redeemer): Obstacle | null {
   if (offer.stock < 1) return { code: 'sold_out' };
   const oldest = redeemer.recentRequests.at(-WEEKLY_REDEMPTIONS);
   if (oldest) return { code: 'weekly_limit', until: shiftInstant(oldest, REDEMPTION_WINDOW_MS) };
-  if (redeemer.coins < offer.coinCost) return { code: 'insufficient_coins', shortfall: offer.coinCost - redeemer.coins };
+  if (redeemer.coins < offer.coinCost)
+    return { code: 'insufficient_coins', shortfall: offer.coinCost - redeemer.coins };
   return null;
 }

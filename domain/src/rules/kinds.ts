@@ -1,4 +1,15 @@
-export const KINDS = ['steps', 'workout', 'run', 'walk', 'ride', 'pushups', 'reading', 'meditation', 'nutrition', 'custom'] as const;
+export const KINDS = [
+  'steps',
+  'workout',
+  'run',
+  'walk',
+  'ride',
+  'pushups',
+  'reading',
+  'meditation',
+  'nutrition',
+  'custom',
+] as const;
 export type Kind = (typeof KINDS)[number];
 
 export const SOURCES = ['health', 'gps', 'camera', 'food', 'manual'] as const;

@@ -6,4 +6,9 @@ export type Tier = (typeof TIERS)[number];
 
 export const PRICE_CURRENCY = 'USD';
 
-export const MEMBERSHIP_CENTS: Record<PriceTier, number> = { free: 0, monthly_1: 299, monthly_2: 499, monthly_3: 999 };
+export const MEMBERSHIP_CENTS: Record<PriceTier, number> = {
+  free: 0,
+  monthly_1: 299,
+  monthly_2: 499,
+  monthly_3: 999,
+};

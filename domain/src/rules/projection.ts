@@ -1,9 +1,9 @@
-import type { Challenge } from '../schemas/challenges.ts';
-import type { Log, Today, TodayItem } from '../schemas/progress.ts';
 import { isRunning, meetsGoal, termsOn } from './completion.ts';
 import { dayOf, type Day, type Instant } from './days.ts';
 import { trackOf } from './kinds.ts';
 import { addToTally, EMPTY_TALLY, removeFromTally, valueOf } from './tally.ts';
+import type { Challenge } from '../schemas/challenges.ts';
+import type { Log, Today, TodayItem } from '../schemas/progress.ts';
 
 /** A write that the phone has stored, and the server may or may not have seen. */
 export type PendingChange =
@@ -22,12 +22,18 @@ export function projectToday(server: Today, pending: readonly PendingChange[], n
   const base = isNewDay ? { ...server, tallies: {}, logs: [], paidChallengeIds: [], coinsEarned: 0 } : server;
   const tallies: Today['tallies'] = { ...base.tallies };
   let logs: Log[] = base.logs;
-  let items = [...server.challenges, ...server.inactive].map((item) => (isNewDay ? { ...item, ...UNTOUCHED } : item));
+  let items = [...server.challenges, ...server.inactive].map((item) =>
+    isNewDay ? { ...item, ...UNTOUCHED } : item,
+  );
 
   for (const change of pending) {
     if (change.type === 'log') {
       const { log } = change;
-      if (dayOf(log.occurredAt, server.timezone) < date || logs.some(({ clientId }) => clientId === log.clientId)) continue;
+      if (
+        dayOf(log.occurredAt, server.timezone) < date ||
+        logs.some(({ clientId }) => clientId === log.clientId)
+      )
+        continue;
       logs = [log, ...logs];
       tallies[log.track] = addToTally(tallies[log.track] ?? EMPTY_TALLY, log);
     } else if (change.type === 'undo') {
@@ -39,7 +45,10 @@ export function projectToday(server: Today, pending: readonly PendingChange[], n
       items = items.filter(({ challengeId }) => challengeId !== change.challengeId);
     } else if (!items.some(({ challengeId }) => challengeId === change.challenge.id)) {
       const { challenge } = change;
-      items = [...items, { ...UNTOUCHED, challengeId: challenge.id, challenge, goal: challenge.goal, lapsed: false }];
+      items = [
+        ...items,
+        { ...UNTOUCHED, challengeId: challenge.id, challenge, goal: challenge.goal, lapsed: false },
+      ];
     }
   }
 
@@ -47,7 +56,19 @@ export function projectToday(server: Today, pending: readonly PendingChange[], n
   const withProgress = (item: TodayItem): TodayItem => {
     const value = valueOf(tallies[trackOf(item.challenge)] ?? EMPTY_TALLY, item.challenge);
     const { goal } = termsOn(item.challenge, date);
-    return { ...item, value, goal, completed: base.paidChallengeIds.includes(item.challengeId) || meetsGoal(value, goal) };
+    return {
+      ...item,
+      value,
+      goal,
+      completed: base.paidChallengeIds.includes(item.challengeId) || meetsGoal(value, goal),
+    };
   };
-  return { ...base, date, tallies, logs, challenges: items.filter(isActive).map(withProgress), inactive: items.filter((item) => !isActive(item)) };
+  return {
+    ...base,
+    date,
+    tallies,
+    logs,
+    challenges: items.filter(isActive).map(withProgress),
+    inactive: items.filter((item) => !isActive(item)),
+  };
 }

@@ -16,7 +16,8 @@ const MIN_STEP_M = 8;
 function metresBetween([lat1, lng1]: RoutePoint, [lat2, lng2]: RoutePoint): number {
   const radians = Math.PI / 180;
   const haversine = (degrees: number): number => Math.sin((degrees * radians) / 2) ** 2;
-  const chord = haversine(lat2 - lat1) + Math.cos(lat1 * radians) * Math.cos(lat2 * radians) * haversine(lng2 - lng1);
+  const chord =
+    haversine(lat2 - lat1) + Math.cos(lat1 * radians) * Math.cos(lat2 * radians) * haversine(lng2 - lng1);
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, chord)));
 }
 
@@ -27,7 +28,11 @@ export interface MeasuredRoute {
 }
 
 /** `points` is in time order; one that repeats an earlier time is passed over. */
-export function measureRoute(type: GpsType, points: readonly RoutePoint[], pauses: readonly Pause[]): MeasuredRoute {
+export function measureRoute(
+  type: GpsType,
+  points: readonly RoutePoint[],
+  pauses: readonly Pause[],
+): MeasuredRoute {
   const route: MeasuredRoute = { distanceM: 0, lines: [] };
   let previous: RoutePoint | undefined;
 

@@ -10,7 +10,12 @@ export interface Streak {
 
 export type WasEliteOn = (day: Day) => boolean;
 
-export const NO_STREAK: Streak = { streakCurrent: 0, streakBest: 0, lastStreakDate: null, lastFrozenDate: null };
+export const NO_STREAK: Streak = {
+  streakCurrent: 0,
+  streakBest: 0,
+  lastStreakDate: null,
+  lastFrozenDate: null,
+};
 
 function linkTo(streak: Streak, day: Day, wasEliteOn: WasEliteOn): 'direct' | 'frozen' | 'broken' {
   if (streak.lastStreakDate === null) return 'broken';

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
+import type { Endpoints } from './endpoint.ts';
+import { day, id, instant, line, timeZoneInput } from './fields.ts';
 import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
 import { comparisonKey } from '../rules/names.ts';
 import { TIERS } from '../rules/prices.ts';
-import type { Endpoints } from './endpoint.ts';
-import { day, id, instant, line, timeZoneInput } from './fields.ts';
 
 export const ROLES = ['member', 'creator', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 
-const email = line(1, 254).regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, such as you@example.com');
+const email = line(1, 254).regex(
+  /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/,
+  'Enter an email address, such as you@example.com',
+);
 const password = z.string().max(200, 'Use at most 200 characters');
 export const newPassword = password.min(8, 'Use at least 8 characters');
 
@@ -51,8 +54,20 @@ export const user = z.object({
 export type User = z.infer<typeof user>;
 
 export const accountEndpoints = {
-  'POST /auth/sign-up': { summary: 'Create an account', access: 'public', rate: 'credentials', body: signUpInput, response: tokenPair },
-  'POST /auth/sign-in': { summary: 'Sign in on this device', access: 'public', rate: 'credentials', body: signInInput, response: tokenPair },
+  'POST /auth/sign-up': {
+    summary: 'Create an account',
+    access: 'public',
+    rate: 'credentials',
+    body: signUpInput,
+    response: tokenPair,
+  },
+  'POST /auth/sign-in': {
+    summary: 'Sign in on this device',
+    access: 'public',
+    rate: 'credentials',
+    body: signInInput,
+    response: tokenPair,
+  },
   'POST /auth/refresh': {
     summary: 'Trade a refresh token for a new pair',
     access: 'public',

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { Endpoints } from './endpoint.ts';
+import { clientId, id, instant, instantInput } from './fields.ts';
 import { DAY_MS } from '../rules/days.ts';
 import { KIND_RULES } from '../rules/kinds.ts';
 import { GPS_TYPES } from '../rules/route.ts';
-import type { Endpoints } from './endpoint.ts';
-import { clientId, id, instant, instantInput } from './fields.ts';
 
 export const ACTIVITY_TYPES = [...GPS_TYPES, 'workout', 'pushups'] as const;
 export const ACTIVITY_SOURCES = ['gps', 'health', 'camera'] as const;
@@ -27,7 +27,10 @@ const activityInput = z
     span.extend({ type: z.literal('pushups'), reps: z.int().min(1).max(KIND_RULES.pushups.max) }),
     span.extend({ type: z.literal('workout') }),
   ])
-  .refine(({ startedAt, endedAt }) => startedAt <= endedAt, { path: ['endedAt'], error: 'The end comes before the start' })
+  .refine(({ startedAt, endedAt }) => startedAt <= endedAt, {
+    path: ['endedAt'],
+    error: 'The end comes before the start',
+  })
   .refine(({ startedAt, endedAt }) => Date.parse(endedAt) - Date.parse(startedAt) <= DAY_MS, {
     path: ['endedAt'],
     error: 'An activity can last at most 24 hours',

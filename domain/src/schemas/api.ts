@@ -39,26 +39,16 @@ type ParamNames<Path> = Path extends `${string}:${infer Rest}`
 
 export type Params<R extends Route> = Record<ParamNames<R>, string>;
 export type Query<R extends Route> = Api[R] extends { query: infer Schema } ? z.output<Schema> : undefined;
-export type Body<R extends Route> = Api[R] extends { upload: true }
-  ? Uint8Array
-  : Api[R] extends { body: infer Schema }
-    ? z.output<Schema>
-    : undefined;
-export type Answer<R extends Route> = Api[R] extends { produces: string }
-  ? Uint8Array
-  : Api[R] extends { response: infer Schema }
-    ? z.output<Schema>
-    : void;
+export type Body<R extends Route> = Api[R] extends { body: infer Schema } ? z.output<Schema> : undefined;
+export type Answer<R extends Route> = Api[R] extends { response: infer Schema } ? z.output<Schema> : void;
 
-type Part<Name extends string, Value> = object extends Value ? Partial<Record<Name, Value>> : Record<Name, Value>;
+type Part<Name extends string, Value> = object extends Value
+  ? Partial<Record<Name, Value>>
+  : Record<Name, Value>;
 
 /** What a caller sends: only the parts that the route has. */
 export type Sent<R extends Route> = Part<'params', Params<R>> &
   (Api[R] extends { query: infer Schema } ? Part<'query', z.input<Schema>> : unknown) &
-  (Api[R] extends { upload: true }
-    ? { body: Uint8Array }
-    : Api[R] extends { body: infer Schema }
-      ? Part<'body', z.input<Schema>>
-      : unknown);
+  (Api[R] extends { body: infer Schema } ? Part<'body', z.input<Schema>> : unknown);
 
 export type SentArguments<R extends Route> = object extends Sent<R> ? [sent?: Sent<R>] : [sent: Sent<R>];

@@ -20,5 +20,9 @@ const ledgerRow = z.object({
 export type LedgerRow = z.infer<typeof ledgerRow>;
 
 export const coinEndpoints = {
-  'GET /me/ledger': { summary: 'Every coin movement, newest first', query: pageQuery, response: pageOf(ledgerRow) },
+  'GET /me/ledger': {
+    summary: 'Every coin movement, newest first',
+    query: pageQuery,
+    response: pageOf(ledgerRow),
+  },
 } as const satisfies Endpoints;

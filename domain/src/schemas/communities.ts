@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { KINDS } from '../rules/kinds.ts';
-import { PRICE_TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
+import { KINDS } from '../rules/kinds.ts';
+import { PRICE_TIERS } from '../rules/prices.ts';
 
 export const MEMBERSHIP_STATUSES = ['active', 'lapsed', 'left'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
@@ -30,7 +30,11 @@ export const community = z.object({
 export type Community = z.infer<typeof community>;
 
 export const communityEndpoints = {
-  'GET /communities': { summary: 'Browse or search communities', query: pageQuery.extend({ q: searchText.optional() }), response: pageOf(community) },
+  'GET /communities': {
+    summary: 'Browse or search communities',
+    query: pageQuery.extend({ q: searchText.optional() }),
+    response: pageOf(community),
+  },
   'GET /communities/:id': { summary: 'One community', response: community },
   'POST /communities': {
     summary: 'Create a community',
@@ -40,5 +44,8 @@ export const communityEndpoints = {
     response: community,
   },
   'PUT /communities/:id/membership': { summary: 'Join', response: community },
-  'DELETE /communities/:id/membership': { summary: 'Leave, which removes its challenges from Today', response: community },
+  'DELETE /communities/:id/membership': {
+    summary: 'Leave, which removes its challenges from Today',
+    response: community,
+  },
 } as const satisfies Endpoints;

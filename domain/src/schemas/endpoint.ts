@@ -11,12 +11,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Raises the 64 kB limit on the body. */
   maxBytes?: number;
-  /** The body is a file's bytes, sent as `application/octet-stream`. */
-  upload?: true;
-  /** Without this or `produces`, the answer is 204. */
+  /** Without this, the answer is 204. */
   response?: z.ZodType;
-  /** The media type of an answer that is a file. */
-  produces?: string;
 }
 
 export type Endpoints = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, Endpoint>;

@@ -10,18 +10,25 @@ export const day = z.string().meta({ format: 'date' });
 export const instant = z.string().meta({ format: 'date-time' });
 
 export const idInput = z.string().min(1).max(100);
-export const clientId = idInput.describe('Chosen by the caller. Sending the same request again changes nothing.');
+export const clientId = idInput.describe(
+  'Chosen by the caller. Sending the same request again changes nothing.',
+);
 
 const isThisCentury = (text: string): boolean => /^2[01]\d\d-/.test(text);
 
-export const dayInput = z.iso.date('Write the date as YYYY-MM-DD').refine(isThisCentury, 'The year must be from 2000 to 2199');
+export const dayInput = z.iso
+  .date('Write the date as YYYY-MM-DD')
+  .refine(isThisCentury, 'The year must be from 2000 to 2199');
 
 export const instantInput = z.iso
   .datetime({ offset: true, error: 'Write the time in ISO 8601, with its zone', abort: true })
   .refine(isThisCentury, { error: 'The year must be from 2000 to 2199', abort: true })
   .overwrite((text) => new Date(text).toISOString());
 
-export const timeZoneInput = z.string().max(64).refine(isTimeZone, 'Not a known time zone, such as Europe/Paris');
+export const timeZoneInput = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, 'Not a known time zone, such as Europe/Paris');
 
 function text(min: number, max: number): z.ZodString {
   return z
@@ -34,19 +41,27 @@ function text(min: number, max: number): z.ZodString {
 
 /** One line of a person's text. */
 export function line(min: number, max: number): z.ZodString {
-  return text(min, max).refine((typed) => !/[\p{Cc}\p{Cs}]/u.test(typed), 'Remove line breaks and control characters');
+  return text(min, max).refine(
+    (typed) => !/[\p{Cc}\p{Cs}]/u.test(typed),
+    'Remove line breaks and control characters',
+  );
 }
 
 /** A person's text that may run over several lines. */
 export function paragraph(min: number, max: number): z.ZodString {
-  return text(min, max).refine((typed) => !/(?![\t\r\n])[\p{Cc}\p{Cs}]/u.test(typed), 'Remove control characters');
+  return text(min, max).refine(
+    (typed) => !/(?![\t\r\n])[\p{Cc}\p{Cs}]/u.test(typed),
+    'Remove control characters',
+  );
 }
 
 export const searchText = z.string().max(200);
 
 export const pageQuery = z.object({ cursor: z.string().max(500).optional() });
 
-export function pageOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 

@@ -1,35 +1,41 @@
 import { z } from 'zod';
 
-import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kinds.ts';
 import { challenge } from './challenges.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, idInput, instant, instantInput } from './fields.ts';
+import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kinds.ts';
 
 export const HISTORY_DAYS = 30;
 
 const logInput = z
   .object({
     clientId,
-    kind: z.enum(KINDS).refine(takesManualLogs, 'This kind comes from its own records: POST /activities or POST /food'),
+    kind: z
+      .enum(KINDS)
+      .refine(takesManualLogs, 'This kind comes from its own records: POST /activities or POST /food'),
     value: z.number().min(0).describe("Manual: an increment. Health: the day's total."),
     source: z.enum(['manual', 'health']),
     occurredAt: instantInput.optional(),
     challengeId: idInput.optional().describe('For the custom kind'),
   })
   .superRefine(({ kind, value, source, challengeId }, context) => {
-    const refuse = (field: string, message: string): void => context.addIssue({ code: 'custom', path: [field], message });
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
     const rule = KIND_RULES[kind];
     if (value > rule.max) refuse('value', `Log at most ${rule.max.toLocaleString('en')} at once`);
     if (value === 0 && source === 'manual') refuse('value', 'Log more than 0');
     if (rule.whole && !Number.isInteger(value)) refuse('value', 'Use a whole number');
-    if (source === 'health' && rule.source !== 'health') refuse('source', 'Only steps and workouts come from the health store');
+    if (source === 'health' && rule.source !== 'health')
+      refuse('source', 'Only steps and workouts come from the health store');
     if (kind === 'custom' && !challengeId) refuse('challengeId', 'Name the custom challenge');
   });
 
 const grant = z.object({ challengeId: id, date: day, xpGranted: z.number(), coinsGranted: z.number() });
 export type Grant = z.infer<typeof grant>;
 
-export const outcome = z.object({ grants: z.array(grant).describe('What this request paid; a repeat pays nothing') });
+export const outcome = z.object({
+  grants: z.array(grant).describe('What this request paid; a repeat pays nothing'),
+});
 
 const log = z.object({
   clientId: z.string(),
@@ -61,7 +67,10 @@ const today = z.object({
   timezone: z.string(),
   challenges: z.array(todayItem),
   inactive: z.array(todayItem).describe('Added, but upcoming, ended or lapsed'),
-  tallies: z.record(z.string(), z.object({ health: z.number(), logged: z.number(), meals: z.array(z.enum(MEALS)) })),
+  tallies: z.record(
+    z.string(),
+    z.object({ health: z.number(), logged: z.number(), meals: z.array(z.enum(MEALS)) }),
+  ),
   logs: z.array(log).describe("The day's latest records, newest first"),
   paidChallengeIds: z.array(id).describe('Completed today, removed ones included'),
   coinsEarned: z.number(),

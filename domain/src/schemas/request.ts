@@ -6,9 +6,14 @@ export interface RequestParts {
 }
 
 /** Turns a route and its parts into an HTTP method and a URL. */
-export function locate(route: string, { params = {}, query = {} }: RequestParts): { method: string; url: string } {
+export function locate(
+  route: string,
+  { params = {}, query = {} }: RequestParts,
+): { method: string; url: string } {
   const [method = '', pattern = ''] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
-  const pairs = Object.entries(query).flatMap(([name, value]): [string, string][] => (value === undefined ? [] : [[name, String(value)]]));
+  const pairs = Object.entries(query).flatMap(([name, value]): [string, string][] =>
+    value === undefined ? [] : [[name, String(value)]],
+  );
   return { method, url: pairs.length > 0 ? `${path}?${new URLSearchParams(pairs).toString()}` : path };
 }

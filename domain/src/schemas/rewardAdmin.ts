@@ -16,8 +16,18 @@ const queuedRequest = redemption.extend({ memberName: z.string() });
 export type QueuedRequest = z.infer<typeof queuedRequest>;
 
 export const rewardAdminEndpoints = {
-  'POST /admin/rewards': { summary: 'Create a reward', access: 'admin', body: rewardInput.extend({ clientId }), response: reward },
-  'GET /admin/redemptions': { summary: 'Pending requests, oldest first', access: 'admin', query: pageQuery, response: pageOf(queuedRequest) },
+  'POST /admin/rewards': {
+    summary: 'Create a reward',
+    access: 'admin',
+    body: rewardInput.extend({ clientId }),
+    response: reward,
+  },
+  'GET /admin/redemptions': {
+    summary: 'Pending requests, oldest first',
+    access: 'admin',
+    query: pageQuery,
+    response: pageOf(queuedRequest),
+  },
   'POST /admin/redemptions/:id/fulfil': {
     summary: 'Send the code, or a tracking note',
     access: 'admin',

@@ -1,3 +1,4 @@
+// A placeholder must not share a name with an Intl option, such as `unit`: i18next hands them all to the formatter.
 export const en = {
   common: {
     appName: 'Fitness Challenge Community',
@@ -6,7 +7,6 @@ export const en = {
     notNow: 'Not now',
     retry: 'Try again',
     loading: 'Loading…',
-    more: 'Show more',
     offline: 'Offline',
     offlineHelp: 'This will load when you are connected again.',
     failed: "That didn't load",
@@ -99,13 +99,13 @@ export const en = {
   },
   challenges: {
     title: 'Challenge',
-    amount: '{{value, number}} {{unit}}',
-    progress: '{{value, number}} / {{goal, number}} {{unit}}',
-    daily: '{{goal, number}} {{unit}} a day',
+    amount: '{{value, number}} {{counted}}',
+    progress: '{{value, number}} / {{goal, number}} {{counted}}',
+    daily: '{{goal, number}} {{counted}} a day',
     done: 'Done',
     waiting: 'Waiting to sync',
     log: 'Log',
-    logLabel: 'Add {{unit}}',
+    logLabel: 'Add {{counted}}',
     undo: 'Undo',
     logs: "Today's logs",
     add: 'Add {{title}}',

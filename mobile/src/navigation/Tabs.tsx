@@ -27,7 +27,7 @@ export function Tabs({ first }: Props): ReactElement {
         ...titleBar,
         title: t(`tabs.${name}`),
         tabBarStyle: { height: 62 + bottom, paddingTop: space.xs },
-        tabBarLabelStyle: { fontSize: 11 },
+        tabBarLabelStyle: { fontSize: 11, fontFamily: 'System' },
         tabBarInactiveTintColor: colors.muted,
         tabBarIcon: ({ focused, color }) => (
           <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />

@@ -1,13 +1,27 @@
 import { MINUTE_MS } from '@fitness/domain/rules/days';
-import { api, type Answer, type Body, type Params, type PublicRoute, type Query, type Route } from '@fitness/domain/schemas/api';
+import {
+  api,
+  type Answer,
+  type Body,
+  type Params,
+  type PublicRoute,
+  type Query,
+  type Route,
+} from '@fitness/domain/schemas/api';
 import type { Endpoint } from '@fitness/domain/schemas/endpoint';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { schemaOf } from './schemas.ts';
 import { forbidden } from '../../core/errors.ts';
 import { identifyCaller } from '../../services/accounts/tokens.ts';
-import { actingAs, type Caller, type Context, type MemberContext, type Store } from '../../services/context.ts';
+import {
+  actingAs,
+  type Caller,
+  type Context,
+  type MemberContext,
+  type Store,
+} from '../../services/context.ts';
 import type { Runtime } from '../../services/runtime.ts';
-import { schemaOf } from './schemas.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -29,7 +43,10 @@ export interface Router {
   /** The handler is one transaction: if it throws, nothing has changed. */
   write<R extends Route>(route: R, handler: (ctx: ContextOf<R>, input: Input<R>) => Answer<R>): void;
   /** For a handler that waits on something between its reads and writes. */
-  staged<R extends Route>(route: R, handler: (store: Store<ContextOf<R>>, input: Input<R>, reply: FastifyReply) => Answer<R> | Promise<Answer<R>>): void;
+  staged<R extends Route>(
+    route: R,
+    handler: (store: Store<ContextOf<R>>, input: Input<R>) => Answer<R> | Promise<Answer<R>>,
+  ): void;
 }
 
 /** For each route, and each member or signed-out address. */
@@ -55,8 +72,10 @@ export function createRouter(app: FastifyInstance, runtime: Runtime): Router {
       url,
       schema: schemaOf(endpoint, url),
       bodyLimit: endpoint.maxBytes,
-      config: { rateLimit: { max: Math.ceil(perMinute * runtime.settings.RATE_LIMIT_SCALE), timeWindow: MINUTE_MS } },
-      // Before the body is read, so that a stranger can't make the server take an upload.
+      config: {
+        rateLimit: { max: Math.ceil(perMinute * runtime.settings.RATE_LIMIT_SCALE), timeWindow: MINUTE_MS },
+      },
+      // Before the body is read, so that a stranger can't make the server take a large one.
       onRequest(request, reply, done) {
         reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
         if (endpoint.access !== 'public') request.caller = authorise(runtime, request, endpoint.access);
@@ -64,10 +83,11 @@ export function createRouter(app: FastifyInstance, runtime: Runtime): Router {
       },
       async handler(request, reply) {
         // The contract has validated the input and decided whether there is a caller.
-        const store = (request.caller ? actingAs(runtime, request.caller) : runtime) as Parameters<typeof handler>[0];
-        const answer = await handler(store, request as unknown as Parameters<typeof handler>[1], reply);
-        if (endpoint.produces) reply.type(endpoint.produces);
-        else if (!endpoint.response) reply.code(204);
+        const store = (request.caller ? actingAs(runtime, request.caller) : runtime) as Parameters<
+          typeof handler
+        >[0];
+        const answer = await handler(store, request as unknown as Parameters<typeof handler>[1]);
+        if (!endpoint.response) reply.code(204);
         return answer;
       },
     });

@@ -7,19 +7,15 @@ import { invalid } from '../../core/errors.ts';
 
 const MAX_FIELD_ERRORS = 10;
 
-const fileBytes = z.custom<Uint8Array>((body) => body instanceof Uint8Array && body.length > 0, "Send the file's bytes as application/octet-stream");
-
 export function schemaOf(endpoint: Endpoint, url: string): FastifySchema {
   const params = [...url.matchAll(/:(\w+)/g)].map(([, name = '']) => [name, idInput] as const);
-  const body = endpoint.upload ? fileBytes : endpoint.body;
-  const success = endpoint.produces ? { 200: z.unknown().describe(endpoint.produces) } : endpoint.response ? { 200: endpoint.response } : { 204: z.undefined() };
+  const success = endpoint.response ? { 200: endpoint.response } : { 204: z.undefined() };
   return {
     summary: endpoint.summary,
     security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
     ...(params.length > 0 && { params: z.object(Object.fromEntries(params)) }),
     ...(endpoint.query && { querystring: endpoint.query }),
-    ...(body && { body }),
-    ...(endpoint.upload && { consumes: ['application/octet-stream'] }),
+    ...(endpoint.body && { body: endpoint.body }),
     response: { ...success, default: problem },
   };
 }
@@ -30,14 +26,19 @@ export function enforceSchemas(app: FastifyInstance): void {
     const result = schema.safeParse(data ?? {});
     if (result.success) return { value: result.data };
     const issues = result.error.issues.slice(0, MAX_FIELD_ERRORS);
-    return { error: invalid(...issues.map(({ path, message }) => ({ field: path.join('.') || httpPart, message }))) };
+    return {
+      error: invalid(...issues.map(({ path, message }) => ({ field: path.join('.') || httpPart, message }))),
+    };
   });
-  app.setSerializerCompiler<z.ZodType>(({ schema }) => (data) => JSON.stringify(schema.parse(data)));
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
 
   // Many clients name JSON as the content type of a PUT or DELETE that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : void parseJson(request, text, done),
   );
-  app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
 }

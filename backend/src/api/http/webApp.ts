@@ -26,8 +26,14 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }): 
     root,
     preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, path) => response.setHeader('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    setHeaders: (response, path) =>
+      response.setHeader(
+        'cache-control',
+        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
   });
   // Any other address is one of the app's own links.
-  app.setNotFoundHandler((request, reply) => (request.headers.accept?.includes('text/html') ? reply.sendFile('index.html') : reply.code(404).send()));
+  app.setNotFoundHandler((request, reply) =>
+    request.headers.accept?.includes('text/html') ? reply.sendFile('index.html') : reply.code(404).send(),
+  );
 }

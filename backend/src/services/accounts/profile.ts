@@ -23,7 +23,13 @@ export function readProfile(ctx: MemberContext): User {
 
 function claimName({ db, userId }: MemberContext, displayName: string): Partial<UserRow> {
   const nameKey = comparisonKey(displayName);
-  if (db.select({ id: users.id }).from(users).where(and(eq(users.nameKey, nameKey), ne(users.id, userId))).get()) {
+  if (
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.nameKey, nameKey), ne(users.id, userId)))
+      .get()
+  ) {
     throw clash('name_taken', { field: 'displayName', message: 'Someone already has that name.' });
   }
   return { displayName, nameKey };
@@ -32,7 +38,8 @@ function claimName({ db, userId }: MemberContext, displayName: string): Partial<
 function moveZone(ctx: MemberContext, user: UserRow, timezone: string): Partial<UserRow> {
   if (timezone === user.timezone) return {};
   const until = user.timezoneChangedAt && shiftInstant(user.timezoneChangedAt, ZONE_LOCK_MS);
-  if (until && ctx.now < until) throw new Problem(409, 'timezone_locked', 'The time zone can change only once in 24 hours.', { until });
+  if (until && ctx.now < until)
+    throw new Problem(409, 'timezone_locked', 'The time zone can change only once in 24 hours.', { until });
   pullPicksBackTo(ctx, dayOf(ctx.now, timezone));
   return { timezone, timezoneChangedAt: ctx.now };
 }

@@ -10,30 +10,48 @@ import type { Context, Store } from '../context.ts';
 import { issueTokens } from './tokens.ts';
 import { findByEmail } from './users.ts';
 
-export function createAccount(ctx: Context, account: { email: string; passwordHash: string; timezone: string }): string {
-  if (findByEmail(ctx, account.email)) throw clash('email_taken', { field: 'email', message: 'That email already has an account.' });
+export function createAccount(
+  ctx: Context,
+  account: { email: string; passwordHash: string; timezone: string },
+): string {
+  if (findByEmail(ctx, account.email))
+    throw clash('email_taken', { field: 'email', message: 'That email already has an account.' });
   const id = newId();
   // Stands until onboarding; the end of an id is its random part.
   const displayName = `member_${id.slice(-10)}`;
   ctx.db
     .insert(users)
-    .values({ ...account, id, emailKey: comparisonKey(account.email), displayName, nameKey: displayName, createdAt: ctx.now })
+    .values({
+      ...account,
+      id,
+      emailKey: comparisonKey(account.email),
+      displayName,
+      nameKey: displayName,
+      createdAt: ctx.now,
+    })
     .run();
   return id;
 }
 
-export async function signUp(store: Store, { password, ...account }: Body<'POST /auth/sign-up'>): Promise<TokenPair> {
+export async function signUp(
+  store: Store,
+  { password, ...account }: Body<'POST /auth/sign-up'>,
+): Promise<TokenPair> {
   const passwordHash = await hashPassword(password);
   return store.write((ctx) => issueTokens(ctx, createAccount(ctx, { ...account, passwordHash })));
 }
 
-export async function signIn(store: Store, { email, password }: Body<'POST /auth/sign-in'>): Promise<TokenPair> {
+export async function signIn(
+  store: Store,
+  { email, password }: Body<'POST /auth/sign-in'>,
+): Promise<TokenPair> {
   const storedHash = store.read((ctx) => findByEmail(ctx, email))?.passwordHash;
   const matches = await passwordMatches(storedHash, password);
   return store.write((ctx) => {
     // The password may have been changed while it was being checked.
     const user = findByEmail(ctx, email);
-    if (!matches || !user || user.passwordHash !== storedHash) throw new Problem(401, 'wrong_credentials', 'The email or password is wrong.');
+    if (!matches || !user || user.passwordHash !== storedHash)
+      throw new Problem(401, 'wrong_credentials', 'The email or password is wrong.');
     return issueTokens(ctx, user.id);
   });
 }

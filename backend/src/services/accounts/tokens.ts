@@ -19,10 +19,17 @@ const insertToken = rowWriter(tokens);
 
 const liveToken = prepared((db) =>
   db
-    .select({ userId: tokens.userId, deviceId: tokens.deviceId, role: users.role, expiresAt: tokens.expiresAt })
+    .select({
+      userId: tokens.userId,
+      deviceId: tokens.deviceId,
+      role: users.role,
+      expiresAt: tokens.expiresAt,
+    })
     .from(tokens)
     .innerJoin(users, eq(users.id, tokens.userId))
-    .where(and(eq(tokens.hash, param('hash')), eq(tokens.use, param('use')), gt(tokens.expiresAt, param('now'))))
+    .where(
+      and(eq(tokens.hash, param('hash')), eq(tokens.use, param('use')), gt(tokens.expiresAt, param('now'))),
+    )
     .prepare(),
 );
 
@@ -35,7 +42,13 @@ function holderOf({ db, now }: Context, token: string, use: TokenUse): Caller & 
 export function issueTokens({ db, now }: Context, userId: string, deviceId: string = newId()): TokenPair {
   const issue = (use: TokenUse): string => {
     const token = newToken();
-    insertToken(db, { hash: digest(token), use, userId, deviceId, expiresAt: shiftInstant(now, LIFETIME_MS[use]) });
+    insertToken(db, {
+      hash: digest(token),
+      use,
+      userId,
+      deviceId,
+      expiresAt: shiftInstant(now, LIFETIME_MS[use]),
+    });
     return token;
   };
   return { userId, accessToken: issue('access'), refreshToken: issue('refresh') };
@@ -57,7 +70,9 @@ export function rotateTokens(ctx: Context, refreshToken: string): TokenPair {
 }
 
 export function signOut({ db, userId, deviceId }: MemberContext): void {
-  db.delete(tokens).where(and(eq(tokens.userId, userId), eq(tokens.deviceId, deviceId))).run();
+  db.delete(tokens)
+    .where(and(eq(tokens.userId, userId), eq(tokens.deviceId, deviceId)))
+    .run();
 }
 
 export function forgetExpiredTokens({ db, now }: Context): void {

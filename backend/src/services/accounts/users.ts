@@ -7,15 +7,31 @@ import { param, prepared } from '../../db/prepared.ts';
 import { users, type UserRow } from '../../models/accounts.ts';
 import type { Context, MemberContext } from '../context.ts';
 
-const userById = prepared((db) => db.select().from(users).where(eq(users.id, param('userId'))).prepare());
-const zoneById = prepared((db) => db.select({ zone: users.timezone }).from(users).where(eq(users.id, param('userId'))).prepare());
+const userById = prepared((db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, param('userId')))
+    .prepare(),
+);
+const zoneById = prepared((db) =>
+  db
+    .select({ zone: users.timezone })
+    .from(users)
+    .where(eq(users.id, param('userId')))
+    .prepare(),
+);
 
 export function loadUser({ db }: Context, userId: string): UserRow {
   return found(userById(db).get({ userId }), 'account');
 }
 
 export function findByEmail({ db }: Context, email: string): UserRow | undefined {
-  return db.select().from(users).where(eq(users.emailKey, comparisonKey(email))).get();
+  return db
+    .select()
+    .from(users)
+    .where(eq(users.emailKey, comparisonKey(email)))
+    .get();
 }
 
 /** A member with their own calendar, which every rule about days goes by. */

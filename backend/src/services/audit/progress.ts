@@ -1,26 +1,40 @@
 import { advanceStreak, NO_STREAK } from '@fitness/domain/rules/streak';
 import { eq, sql } from 'drizzle-orm';
 
+import { sqlCheck, type Check } from './check.ts';
 import { param, prepared } from '../../db/prepared.ts';
 import { users } from '../../models/accounts.ts';
 import { activeDays } from '../../models/progress.ts';
 import { eliteDaysOf } from '../billing/tiers.ts';
-import { sqlCheck, type Check } from './check.ts';
 
 const daysOf = prepared((db) =>
-  db.select({ date: activeDays.date }).from(activeDays).where(eq(activeDays.userId, param('id'))).orderBy(activeDays.date).prepare(),
+  db
+    .select({ date: activeDays.date })
+    .from(activeDays)
+    .where(eq(activeDays.userId, param('id')))
+    .orderBy(activeDays.date)
+    .prepare(),
 );
 
 const streakCheck: Check = {
   rule: 'a streak follows from the days that paid',
   offenders: (ctx) =>
     ctx.db
-      .select({ id: users.id, current: users.streakCurrent, best: users.streakBest, last: users.lastStreakDate })
+      .select({
+        id: users.id,
+        current: users.streakCurrent,
+        best: users.streakBest,
+        last: users.lastStreakDate,
+      })
       .from(users)
       .all()
       .filter(({ id, current, best, last }) => {
-        const recount = daysOf(ctx.db).all({ id }).reduce((streak, { date }) => advanceStreak(streak, date, eliteDaysOf(ctx, id)), NO_STREAK);
-        return recount.streakCurrent !== current || recount.streakBest !== best || recount.lastStreakDate !== last;
+        const recount = daysOf(ctx.db)
+          .all({ id })
+          .reduce((streak, { date }) => advanceStreak(streak, date, eliteDaysOf(ctx, id)), NO_STREAK);
+        return (
+          recount.streakCurrent !== current || recount.streakBest !== best || recount.lastStreakDate !== last
+        );
       })
       .map(({ id }) => id),
 };

@@ -9,7 +9,14 @@ const elitePeriod = prepared((db) =>
   db
     .select({ id: tierPeriods.id })
     .from(tierPeriods)
-    .where(and(eq(tierPeriods.userId, param('userId')), eq(tierPeriods.tier, 'elite'), lte(tierPeriods.firstDay, param('day')), gte(tierPeriods.lastDay, param('day'))))
+    .where(
+      and(
+        eq(tierPeriods.userId, param('userId')),
+        eq(tierPeriods.tier, 'elite'),
+        lte(tierPeriods.firstDay, param('day')),
+        gte(tierPeriods.lastDay, param('day')),
+      ),
+    )
     .prepare(),
 );
 

@@ -1,6 +1,6 @@
 import { KIND_RULES } from '@fitness/domain/rules/kinds';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { found } from '../../core/errors.ts';
 import { param, prepared } from '../../db/prepared.ts';
@@ -23,7 +23,6 @@ export const challengeColumns = {
   startDate: challenges.startDate,
   endDate: challenges.endDate,
   participantCount: challenges.participantCount,
-  paysCoins: sql`${communities.coinsStoppedAt} is null`.mapWith(Boolean),
 };
 
 export type SelectedChallenge = Omit<Challenge, 'source'>;

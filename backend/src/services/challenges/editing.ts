@@ -15,21 +15,41 @@ function requireRoom({ db }: Context, communityId: string, today: Day): void {
   const open = db
     .select({ total: count() })
     .from(challenges)
-    .where(and(eq(challenges.communityId, communityId), or(isNull(challenges.endDate), gte(challenges.endDate, today))))
+    .where(
+      and(
+        eq(challenges.communityId, communityId),
+        or(isNull(challenges.endDate), gte(challenges.endDate, today)),
+      ),
+    )
     .get();
   if (open && open.total >= MAX_RUNNING_PER_COMMUNITY) {
-    throw new Problem(409, 'too_many_challenges', `A community can run ${MAX_RUNNING_PER_COMMUNITY} challenges at once. End one first.`);
+    throw new Problem(
+      409,
+      'too_many_challenges',
+      `A community can run ${MAX_RUNNING_PER_COMMUNITY} challenges at once. End one first.`,
+    );
   }
 }
 
 /** Returns the challenge's id. */
-export function createChallenge(ctx: MemberContext, communityId: string, request: Body<'POST /communities/:id/challenges'>): string {
+export function createChallenge(
+  ctx: MemberContext,
+  communityId: string,
+  request: Body<'POST /communities/:id/challenges'>,
+): string {
   loadOwnCommunity(ctx, communityId);
-  const earlier = ctx.db.select().from(challenges).where(and(eq(challenges.communityId, communityId), eq(challenges.clientId, request.clientId))).get();
+  const earlier = ctx.db
+    .select()
+    .from(challenges)
+    .where(and(eq(challenges.communityId, communityId), eq(challenges.clientId, request.clientId)))
+    .get();
   if (isRepeat(earlier, request)) return earlier.id;
   requireRoom(ctx, communityId, localMember(ctx).today);
 
   const id = newId();
-  ctx.db.insert(challenges).values({ ...request, id, communityId, requestHash: requestHashOf(request), createdAt: ctx.now }).run();
+  ctx.db
+    .insert(challenges)
+    .values({ ...request, id, communityId, requestHash: requestHashOf(request), createdAt: ctx.now })
+    .run();
   return id;
 }

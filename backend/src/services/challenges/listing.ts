@@ -12,7 +12,10 @@ import type { MemberContext } from '../context.ts';
 import { challengeColumns, describeChallenge } from './describe.ts';
 
 /** Running and upcoming challenges, oldest first. */
-export function listChallenges(ctx: MemberContext, { q, kind, communityId, cursor }: Query<'GET /challenges'>): Page<Challenge> {
+export function listChallenges(
+  ctx: MemberContext,
+  { q, kind, communityId, cursor }: Query<'GET /challenges'>,
+): Page<Challenge> {
   const rows = ctx.db
     .select(challengeColumns)
     .from(challenges)
@@ -20,11 +23,10 @@ export function listChallenges(ctx: MemberContext, { q, kind, communityId, curso
     .where(
       and(
         gt(challenges.id, readCursor(cursor, z.string()) ?? ''),
-        isNull(communities.hiddenAt),
         or(isNull(challenges.endDate), gte(challenges.endDate, localMember(ctx).today)),
         kind && eq(challenges.kind, kind),
         communityId ? eq(challenges.communityId, communityId) : undefined,
-        q ? sql`instr(lower(${challenges.title}), lower(${q})) > 0` : undefined,
+        q ? sql`instr(comparison_key(${challenges.title}), comparison_key(${q})) > 0` : undefined,
       ),
     )
     .orderBy(challenges.id)

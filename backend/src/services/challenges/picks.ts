@@ -1,11 +1,21 @@
 import { LATE_PAY_DAYS } from '@fitness/domain/rules/completion';
 import { MAX_ADDED_CHALLENGES, supersedes, type PickChange } from '@fitness/domain/rules/counting';
-import { DAY_MS, dayOf, daysBetween, daysEnding, earliest, latest, shiftInstant, type Instant } from '@fitness/domain/rules/days';
+import {
+  DAY_MS,
+  dayOf,
+  daysBetween,
+  daysEnding,
+  earliest,
+  latest,
+  shiftInstant,
+  type Instant,
+} from '@fitness/domain/rules/days';
 import { trackOf } from '@fitness/domain/rules/kinds';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Grant } from '@fitness/domain/schemas/progress';
 import { and, count, eq, gte, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 
+import { readChallenge } from './describe.ts';
 import { Problem } from '../../core/errors.ts';
 import { challenges } from '../../models/challenges.ts';
 import { pickChanges, picks } from '../../models/picks.ts';
@@ -14,33 +24,67 @@ import { localMember, type LocalMember } from '../accounts/users.ts';
 import { findMembership, requireMembership } from '../communities/standing.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { settleTrack } from '../progress/settle.ts';
-import { readChallenge } from './describe.ts';
 
 function findPick({ db, userId }: MemberContext, challengeId: string): PickChange | undefined {
-  return db.select().from(picks).where(and(eq(picks.userId, userId), eq(picks.challengeId, challengeId))).get();
+  return db
+    .select()
+    .from(picks)
+    .where(and(eq(picks.userId, userId), eq(picks.challengeId, challengeId)))
+    .get();
 }
 
 /** A change without a time of its own comes after all others, even within one millisecond. */
-function timeOfChange({ now }: Context, occurredAt: Instant | undefined, joinedAt: Instant, current?: PickChange): Instant {
+function timeOfChange(
+  { now }: Context,
+  occurredAt: Instant | undefined,
+  joinedAt: Instant,
+  current?: PickChange,
+): Instant {
   if (!occurredAt) return current ? latest(now, shiftInstant(current.at, 1)) : now;
   return earliest(now, latest(occurredAt, latest(joinedAt, shiftInstant(now, -LATE_PAY_DAYS * DAY_MS))));
 }
 
 function requireFreeSlot({ db }: Context, { userId, today }: LocalMember, challengeId: string): void {
-  const stillAdded = and(eq(picks.added, true), or(isNull(challenges.endDate), gte(challenges.endDate, today)));
+  const stillAdded = and(
+    eq(picks.added, true),
+    or(isNull(challenges.endDate), gte(challenges.endDate, today)),
+  );
   const taken = db
     .select({ total: count() })
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))
-    .leftJoin(dailyProgress, and(eq(dailyProgress.userId, userId), eq(dailyProgress.date, today), eq(dailyProgress.challengeId, picks.challengeId)))
-    .where(and(eq(picks.userId, userId), ne(picks.challengeId, challengeId), or(stillAdded, isNotNull(dailyProgress.completedAt))))
+    .leftJoin(
+      dailyProgress,
+      and(
+        eq(dailyProgress.userId, userId),
+        eq(dailyProgress.date, today),
+        eq(dailyProgress.challengeId, picks.challengeId),
+      ),
+    )
+    .where(
+      and(
+        eq(picks.userId, userId),
+        ne(picks.challengeId, challengeId),
+        or(stillAdded, isNotNull(dailyProgress.completedAt)),
+      ),
+    )
     .get();
   if (taken && taken.total >= MAX_ADDED_CHALLENGES) {
-    throw new Problem(409, 'too_many_added', `You can have ${MAX_ADDED_CHALLENGES} challenges, counting removed ones that paid today.`);
+    throw new Problem(
+      409,
+      'too_many_added',
+      `You can have ${MAX_ADDED_CHALLENGES} challenges, counting removed ones that paid today.`,
+    );
   }
 }
 
-function applyChange(ctx: MemberContext, member: LocalMember, challenge: Challenge, change: PickChange, current?: PickChange): Grant[] {
+function applyChange(
+  ctx: MemberContext,
+  member: LocalMember,
+  challenge: Challenge,
+  change: PickChange,
+  current?: PickChange,
+): Grant[] {
   const key = { userId: member.userId, challengeId: challenge.id };
   ctx.db
     .insert(pickChanges)
@@ -58,7 +102,11 @@ function applyChange(ctx: MemberContext, member: LocalMember, challenge: Challen
       .onConflictDoUpdate({ target: [picks.userId, picks.challengeId], set: change })
       .run();
     const joined = Number(change.added) - Number(current?.added ?? false);
-    ctx.db.update(challenges).set({ participantCount: sql`${challenges.participantCount} + ${joined}` }).where(eq(challenges.id, challenge.id)).run();
+    ctx.db
+      .update(challenges)
+      .set({ participantCount: sql`${challenges.participantCount} + ${joined}` })
+      .where(eq(challenges.id, challenge.id))
+      .run();
   }
 
   const days = daysEnding(member.today, daysBetween(change.on, member.today) + 1);
@@ -73,7 +121,8 @@ export function addPick(ctx: MemberContext, challengeId: string, occurredAt?: In
   const at = timeOfChange(ctx, occurredAt, joinedAt, current);
   const change = { at, on: dayOf(at, member.zone), added: true };
 
-  if (challenge.endDate !== null && challenge.endDate < change.on) throw new Problem(409, 'challenge_ended', 'This challenge has ended.');
+  if (challenge.endDate !== null && challenge.endDate < change.on)
+    throw new Problem(409, 'challenge_ended', 'This challenge has ended.');
   if (!current || (!current.added && supersedes(change, current))) requireFreeSlot(ctx, member, challengeId);
   return applyChange(ctx, member, challenge, change, current);
 }

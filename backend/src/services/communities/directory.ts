@@ -2,7 +2,7 @@ import type { Kind } from '@fitness/domain/rules/kinds';
 import type { Query } from '@fitness/domain/schemas/api';
 import type { Community } from '@fitness/domain/schemas/communities';
 import type { Page } from '@fitness/domain/schemas/fields';
-import { and, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { found } from '../../core/errors.ts';
@@ -31,22 +31,32 @@ function selectCommunities({ db, now, userId }: MemberContext, filter: SQL | und
     .orderBy(desc(communities.memberCount), desc(communities.id))
     .limit(PAGE_FETCH)
     .all()
-    .map(({ community, membership, ...rest }) => ({ ...community, ...rest, membership: membership && statusAt(membership, now) }));
+    .map(({ community, membership, ...rest }) => ({
+      ...community,
+      ...rest,
+      membership: membership && statusAt(membership, now),
+    }));
 }
 
 export function readCommunity(ctx: MemberContext, communityId: string): Community {
   return found(selectCommunities(ctx, eq(communities.id, communityId))[0], 'community');
 }
 
-export function listCommunities(ctx: MemberContext, { q, cursor }: Query<'GET /communities'>): Page<Community> {
+export function listCommunities(
+  ctx: MemberContext,
+  { q, cursor }: Query<'GET /communities'>,
+): Page<Community> {
   const after = readCursor(cursor, position);
   const rows = selectCommunities(
     ctx,
     and(
-      isNull(communities.hiddenAt),
-      q ? sql`instr(lower(${communities.name}), lower(${q})) > 0` : undefined,
+      q ? sql`instr(comparison_key(${communities.name}), comparison_key(${q})) > 0` : undefined,
       after && sql`(${communities.memberCount}, ${communities.id}) < (${after[0]}, ${after[1]})`,
     ),
   );
-  return toPage(rows, ({ memberCount, id }) => [memberCount, id], (row) => row);
+  return toPage(
+    rows,
+    ({ memberCount, id }) => [memberCount, id],
+    (row) => row,
+  );
 }

@@ -10,11 +10,17 @@ import { admit } from './membership.ts';
 /** Returns the community's id. Its creator is its first member. */
 export function createCommunity(ctx: MemberContext, request: Body<'POST /communities'>): string {
   const { db, now, userId } = ctx;
-  const earlier = db.select().from(communities).where(and(eq(communities.creatorId, userId), eq(communities.clientId, request.clientId))).get();
+  const earlier = db
+    .select()
+    .from(communities)
+    .where(and(eq(communities.creatorId, userId), eq(communities.clientId, request.clientId)))
+    .get();
   if (isRepeat(earlier, request)) return earlier.id;
 
   const id = newId();
-  db.insert(communities).values({ ...request, id, creatorId: userId, requestHash: requestHashOf(request), createdAt: now }).run();
+  db.insert(communities)
+    .values({ ...request, id, creatorId: userId, requestHash: requestHashOf(request), createdAt: now })
+    .run();
   admit(ctx, id, null);
   return id;
 }

@@ -10,7 +10,10 @@ import { findMembership, statusAt } from './standing.ts';
 
 /** `memberCount` follows the stored status `active`. */
 function countMember({ db }: Context, communityId: string, change: 1 | -1): void {
-  db.update(communities).set({ memberCount: sql`${communities.memberCount} + ${change}` }).where(eq(communities.id, communityId)).run();
+  db.update(communities)
+    .set({ memberCount: sql`${communities.memberCount} + ${change}` })
+    .where(eq(communities.id, communityId))
+    .run();
 }
 
 export function admit(ctx: MemberContext, communityId: string, expiresAt: Instant | null): void {
@@ -38,6 +41,10 @@ export function leaveCommunity(ctx: MemberContext, communityId: string): void {
   const membership = findMembership(ctx, communityId);
   if (!membership || membership.status === 'left') return;
   removeCommunityPicks(ctx, communityId);
-  ctx.db.update(memberships).set({ status: 'left' }).where(and(eq(memberships.userId, ctx.userId), eq(memberships.communityId, communityId))).run();
+  ctx.db
+    .update(memberships)
+    .set({ status: 'left' })
+    .where(and(eq(memberships.userId, ctx.userId), eq(memberships.communityId, communityId)))
+    .run();
   if (membership.status === 'active') countMember(ctx, communityId, -1);
 }

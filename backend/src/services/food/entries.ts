@@ -11,10 +11,26 @@ import { addRecord } from '../progress/records.ts';
 export function logFood(ctx: MemberContext, request: Body<'POST /food'>): FoodEntry {
   const { db, userId } = ctx;
   const { clientId, meal, proteinG, occurredAt } = request;
-  const earlier = db.select().from(foodEntries).where(and(eq(foodEntries.userId, userId), eq(foodEntries.clientId, clientId))).get();
+  const earlier = db
+    .select()
+    .from(foodEntries)
+    .where(and(eq(foodEntries.userId, userId), eq(foodEntries.clientId, clientId)))
+    .get();
   if (isRepeat(earlier, request)) return earlier;
 
   const requestHash = requestHashOf(request);
-  const { log } = addRecord(ctx, { clientId, requestHash, source: 'food', track: 'nutrition', value: proteinG, meal, occurredAt });
-  return db.insert(foodEntries).values({ ...request, id: newId(), userId, requestHash, date: log.date }).returning().get();
+  const { log } = addRecord(ctx, {
+    clientId,
+    requestHash,
+    source: 'food',
+    track: 'nutrition',
+    value: proteinG,
+    meal,
+    occurredAt,
+  });
+  return db
+    .insert(foodEntries)
+    .values({ ...request, id: newId(), userId, requestHash, date: log.date })
+    .returning()
+    .get();
 }

@@ -14,8 +14,17 @@ const ofMember = eq(activeDays.userId, param('userId'));
 const onDay = and(ofMember, eq(activeDays.date, param('date')));
 
 const writeDay = rowWriter(activeDays, [activeDays.userId, activeDays.date]);
-const dayCoins = prepared((db) => db.select({ coins: activeDays.coins }).from(activeDays).where(onDay).prepare());
-const daysAfter = prepared((db) => db.select().from(activeDays).where(and(ofMember, gt(activeDays.date, param('date')))).orderBy(activeDays.date).prepare());
+const dayCoins = prepared((db) =>
+  db.select({ coins: activeDays.coins }).from(activeDays).where(onDay).prepare(),
+);
+const daysAfter = prepared((db) =>
+  db
+    .select()
+    .from(activeDays)
+    .where(and(ofMember, gt(activeDays.date, param('date'))))
+    .orderBy(activeDays.date)
+    .prepare(),
+);
 
 const addToDay = prepared((db) =>
   db

@@ -9,7 +9,10 @@ import { readChallenge } from '../challenges/describe.ts';
 import type { MemberContext } from '../context.ts';
 
 /** A day without a row is a day without records. */
-export function describeProgress(row: typeof dailyProgress.$inferSelect | undefined, goal: number): Omit<HistoryDay, 'date'> {
+export function describeProgress(
+  row: typeof dailyProgress.$inferSelect | undefined,
+  goal: number,
+): Omit<HistoryDay, 'date'> {
   const { value = 0, completedAt = null, xpGranted = 0, coinsGranted = 0 } = row ?? {};
   return { value, goal, completed: completedAt !== null, xpGranted, coinsGranted };
 }
@@ -20,7 +23,19 @@ export function readHistory(ctx: MemberContext, challengeId: string): HistoryDay
   const rows = ctx.db
     .select()
     .from(dailyProgress)
-    .where(and(eq(dailyProgress.userId, ctx.userId), inArray(dailyProgress.date, days), eq(dailyProgress.challengeId, challengeId)))
+    .where(
+      and(
+        eq(dailyProgress.userId, ctx.userId),
+        inArray(dailyProgress.date, days),
+        eq(dailyProgress.challengeId, challengeId),
+      ),
+    )
     .all();
-  return days.map((date) => ({ date, ...describeProgress(rows.find((row) => row.date === date), termsOn(challenge, date).goal) }));
+  return days.map((date) => ({
+    date,
+    ...describeProgress(
+      rows.find((row) => row.date === date),
+      termsOn(challenge, date).goal,
+    ),
+  }));
 }

@@ -13,13 +13,20 @@ const logByClientId = prepared((db) =>
   db
     .select()
     .from(logs)
-    .where(and(eq(logs.userId, param('userId')), eq(logs.clientId, param('clientId')), inArray(logs.source, ['manual', 'health'])))
+    .where(
+      and(
+        eq(logs.userId, param('userId')),
+        eq(logs.clientId, param('clientId')),
+        inArray(logs.source, ['manual', 'health']),
+      ),
+    )
     .prepare(),
 );
 
 function trackFor(ctx: MemberContext, { kind, challengeId }: Body<'POST /progress'>): string {
   if (kind !== 'custom' || !challengeId) return kind;
-  if (readChallenge(ctx, challengeId).kind !== 'custom') throw invalid({ field: 'challengeId', message: 'Not a custom challenge' });
+  if (readChallenge(ctx, challengeId).kind !== 'custom')
+    throw invalid({ field: 'challengeId', message: 'Not a custom challenge' });
   return challengeId;
 }
 
@@ -28,12 +35,20 @@ export function logProgress(ctx: MemberContext, request: Body<'POST /progress'>)
   const earlier = logByClientId(ctx.db).get({ userId: ctx.userId, clientId });
   if (isRepeat(earlier, request)) return { ...earlier, grants: [] };
 
-  const { log, grants } = addRecord(ctx, { clientId, source, value, occurredAt, track: trackFor(ctx, request), requestHash: requestHashOf(request) });
+  const { log, grants } = addRecord(ctx, {
+    clientId,
+    source,
+    value,
+    occurredAt,
+    track: trackFor(ctx, request),
+    requestHash: requestHashOf(request),
+  });
   return { ...log, grants };
 }
 
 export function undoLog(ctx: MemberContext, clientId: string): void {
   const log = found(logByClientId(ctx.db).get({ userId: ctx.userId, clientId }), 'log');
-  if (log.source !== 'manual') throw invalid({ field: 'clientId', message: 'Only a manual log can be undone' });
+  if (log.source !== 'manual')
+    throw invalid({ field: 'clientId', message: 'Only a manual log can be undone' });
   reviseRecord(ctx, log, { undone: true });
 }

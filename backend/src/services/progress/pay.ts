@@ -33,16 +33,33 @@ const creditUser = prepared((db) =>
     .prepare(),
 );
 
-export function payCompletion(ctx: Context, { userId, today }: LocalMember, { challenge, date, typedIn, ownCommunity }: Completion): Grant {
+export function payCompletion(
+  ctx: Context,
+  { userId, today }: LocalMember,
+  { challenge, date, typedIn, ownCommunity }: Completion,
+): Grant {
   const { xpReward: xp, coinReward } = termsOn(challenge, date);
-  const offered = challenge.paysCoins ? coinReward : 0;
-  const coins = coinsUnderCap(offered, coinsEarnedOn(ctx, userId, date), ctx.settings.DAILY_COIN_CAP);
+  const coins = coinsUnderCap(coinReward, coinsEarnedOn(ctx, userId, date), ctx.settings.DAILY_COIN_CAP);
 
-  creditUser(ctx.db).run({ userId, xp, coins, manual: typedIn ? coins : 0, late: date < today ? coins : 0, own: ownCommunity ? coins : 0 });
+  creditUser(ctx.db).run({
+    userId,
+    xp,
+    coins,
+    manual: typedIn ? coins : 0,
+    late: date < today ? coins : 0,
+    own: ownCommunity ? coins : 0,
+  });
   creditDay(ctx, { userId, date, xp, coins });
   addScore(ctx, { userId, communityId: challenge.communityId, date, xp });
   if (coins > 0) {
-    moveCoins(ctx, { userId, delta: coins, reason: 'challenge', refId: `${date}:${challenge.id}`, title: challenge.title, withheld: offered - coins });
+    moveCoins(ctx, {
+      userId,
+      delta: coins,
+      reason: 'challenge',
+      refId: `${date}:${challenge.id}`,
+      title: challenge.title,
+      withheld: coinReward - coins,
+    });
   }
   return { challengeId: challenge.id, date, xpGranted: xp, coinsGranted: coins };
 }

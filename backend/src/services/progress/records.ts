@@ -12,7 +12,10 @@ import type { MemberContext } from '../context.ts';
 import { settleTrack } from './settle.ts';
 import { readTally, recountTally, saveTally } from './totals.ts';
 
-type NewRecord = Pick<LogRow, 'clientId' | 'source' | 'requestHash' | 'track' | 'value'> & { occurredAt?: Instant; meal?: Meal };
+type NewRecord = Pick<LogRow, 'clientId' | 'source' | 'requestHash' | 'track' | 'value'> & {
+  occurredAt?: Instant;
+  meal?: Meal;
+};
 
 const insertLog = rowWriter(logs);
 
@@ -20,7 +23,11 @@ const insertLog = rowWriter(logs);
 export function addRecord(ctx: MemberContext, record: NewRecord): { log: LogRow; grants: Grant[] } {
   const member = localMember(ctx);
   const occurredAt = earliest(record.occurredAt ?? ctx.now, ctx.now);
-  const key = { userId: member.userId, track: record.track, date: occurredAt === ctx.now ? member.today : dayOf(occurredAt, member.zone) };
+  const key = {
+    userId: member.userId,
+    track: record.track,
+    date: occurredAt === ctx.now ? member.today : dayOf(occurredAt, member.zone),
+  };
   const log = { ...record, ...key, occurredAt, meal: record.meal ?? null, undone: false };
   insertLog(ctx.db, log);
 
@@ -29,7 +36,11 @@ export function addRecord(ctx: MemberContext, record: NewRecord): { log: LogRow;
   return { log, grants: settleTrack(ctx, member, key.track, key.date, tally) };
 }
 
-export function reviseRecord(ctx: MemberContext, { clientId, source }: Pick<LogRow, 'clientId' | 'source'>, change: Partial<Pick<LogRow, 'value' | 'meal' | 'undone'>>): void {
+export function reviseRecord(
+  ctx: MemberContext,
+  { clientId, source }: Pick<LogRow, 'clientId' | 'source'>,
+  change: Partial<Pick<LogRow, 'value' | 'meal' | 'undone'>>,
+): void {
   const key = ctx.db
     .update(logs)
     .set(change)

@@ -18,7 +18,15 @@ const nextGrantNumber = prepared((db) =>
 const addToBoards = prepared((db) =>
   db
     .insert(scores)
-    .values(PERIODS.map((period) => ({ communityId: param('communityId'), board: param(period), userId: param('userId'), xp: param('xp'), reached: param('reached') })))
+    .values(
+      PERIODS.map((period) => ({
+        communityId: param('communityId'),
+        board: param(period),
+        userId: param('userId'),
+        xp: param('xp'),
+        reached: param('reached'),
+      })),
+    )
     .onConflictDoUpdate({
       target: [scores.userId, scores.communityId, scores.board],
       set: { xp: sql`${scores.xp} + excluded.xp`, reached: sql`excluded.reached` },
@@ -26,7 +34,10 @@ const addToBoards = prepared((db) =>
     .prepare(),
 );
 
-export function addScore({ db }: Context, score: { userId: string; communityId: string; date: Day; xp: number }): void {
+export function addScore(
+  { db }: Context,
+  score: { userId: string; communityId: string; date: Day; xp: number },
+): void {
   const boards = Object.fromEntries(PERIODS.map((period) => [period, boardOf(period, score.date)]));
   addToBoards(db).run({ ...score, ...boards, reached: nextGrantNumber(db).get().value });
 }

@@ -21,7 +21,11 @@ import { readTally, recountTally } from './totals.ts';
 
 const NOT_COMPLETED = { completedAt: null, xpGranted: 0, coinsGranted: 0 };
 
-const writeProgress = rowWriter(dailyProgress, [dailyProgress.userId, dailyProgress.date, dailyProgress.challengeId]);
+const writeProgress = rowWriter(dailyProgress, [
+  dailyProgress.userId,
+  dailyProgress.date,
+  dailyProgress.challengeId,
+]);
 
 /** The picks of a track that may have been added at some time of the day, or have a value left from when they seemed to be. */
 const candidates = prepared((db) =>
@@ -41,9 +45,25 @@ const candidates = prepared((db) =>
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))
     .innerJoin(communities, eq(communities.id, challenges.communityId))
-    .innerJoin(memberships, and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)))
-    .leftJoin(dailyProgress, and(eq(dailyProgress.userId, picks.userId), eq(dailyProgress.date, param('date')), eq(dailyProgress.challengeId, picks.challengeId)))
-    .where(and(eq(picks.userId, param('userId')), eq(picks.track, param('track')), or(eq(picks.added, true), gte(picks.on, param('date')), gte(dailyProgress.value, 0))))
+    .innerJoin(
+      memberships,
+      and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
+    )
+    .leftJoin(
+      dailyProgress,
+      and(
+        eq(dailyProgress.userId, picks.userId),
+        eq(dailyProgress.date, param('date')),
+        eq(dailyProgress.challengeId, picks.challengeId),
+      ),
+    )
+    .where(
+      and(
+        eq(picks.userId, param('userId')),
+        eq(picks.track, param('track')),
+        or(eq(picks.added, true), gte(picks.on, param('date')), gte(dailyProgress.value, 0)),
+      ),
+    )
     .prepare(),
 );
 
@@ -51,7 +71,13 @@ const candidates = prepared((db) =>
  * Brings every challenge of a track into line with one day's records, and pays those that have just been met.
  * Running it again changes nothing, so whatever alters records, picks or memberships ends by calling it.
  */
-export function settleTrack(ctx: Context, member: LocalMember, track: string, date: Day, knownTally?: Tally): Grant[] {
+export function settleTrack(
+  ctx: Context,
+  member: LocalMember,
+  track: string,
+  date: Day,
+  knownTally?: Tally,
+): Grant[] {
   const { userId, zone, today } = member;
   const key = { userId, track, date };
   const wholeDay = knownTally ?? readTally(ctx, key);
@@ -65,7 +91,8 @@ export function settleTrack(ctx: Context, member: LocalMember, track: string, da
       cutoffByChanges(lastChangeDecides ? [pick] : changesFrom(ctx, { userId, challengeId }, date), date),
       cutoffByLapses(lapsesOf(membership, ctx.now), date, zone),
     );
-    const tally = cutoff === null ? EMPTY_TALLY : cutoff === WHOLE_DAY ? wholeDay : recountTally(ctx, key, cutoff);
+    const tally =
+      cutoff === null ? EMPTY_TALLY : cutoff === WHOLE_DAY ? wholeDay : recountTally(ctx, key, cutoff);
     const value = valueOf(tally, challenge);
     const { goal } = termsOn(challenge, date);
     const row = { ...(progress ?? NOT_COMPLETED), userId, date, challengeId, value };
@@ -74,7 +101,12 @@ export function settleTrack(ctx: Context, member: LocalMember, track: string, da
       row.completedAt = ctx.now;
       if (stillPays(date, today)) {
         const typedIn = takesManualLogs(challenge.kind) && !meetsGoal(tally.health, goal);
-        const grant = payCompletion(ctx, member, { challenge, date, typedIn, ownCommunity: creatorId === userId });
+        const grant = payCompletion(ctx, member, {
+          challenge,
+          date,
+          typedIn,
+          ownCommunity: creatorId === userId,
+        });
         grants.push(grant);
         Object.assign(row, grant);
       }

@@ -17,27 +17,48 @@ const LATEST_LOGS = 30;
 
 const addedChallenges = prepared((db) =>
   db
-    .select({ challenge: challengeColumns, membership: { status: memberships.status, expiresAt: memberships.expiresAt } })
+    .select({
+      challenge: challengeColumns,
+      membership: { status: memberships.status, expiresAt: memberships.expiresAt },
+    })
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))
     .innerJoin(communities, eq(communities.id, challenges.communityId))
-    .innerJoin(memberships, and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)))
+    .innerJoin(
+      memberships,
+      and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
+    )
     .where(and(eq(picks.userId, param('userId')), eq(picks.added, true)))
     .orderBy(picks.at)
     .prepare(),
 );
 
 const progressOfDay = prepared((db) =>
-  db.select().from(dailyProgress).where(and(eq(dailyProgress.userId, param('userId')), eq(dailyProgress.date, param('date')))).prepare(),
+  db
+    .select()
+    .from(dailyProgress)
+    .where(and(eq(dailyProgress.userId, param('userId')), eq(dailyProgress.date, param('date'))))
+    .prepare(),
 );
 
 const totalsOfDay = prepared((db) =>
-  db.select().from(dailyTotals).where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date')))).prepare(),
+  db
+    .select()
+    .from(dailyTotals)
+    .where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date'))))
+    .prepare(),
 );
 
 const logsOfDay = prepared((db) =>
   db
-    .select({ clientId: logs.clientId, track: logs.track, source: logs.source, value: logs.value, occurredAt: logs.occurredAt, undone: logs.undone })
+    .select({
+      clientId: logs.clientId,
+      track: logs.track,
+      source: logs.source,
+      value: logs.value,
+      occurredAt: logs.occurredAt,
+      undone: logs.undone,
+    })
     .from(logs)
     .where(and(eq(logs.userId, param('userId')), eq(logs.date, param('date'))))
     .orderBy(desc(sql`rowid`))
@@ -54,7 +75,10 @@ export function readToday(ctx: MemberContext): Today {
   const items = addedChallenges(db)
     .all(key)
     .map(({ challenge, membership }): TodayItem => ({
-      ...describeProgress(progress.find(({ challengeId }) => challengeId === challenge.id), termsOn(challenge, date).goal),
+      ...describeProgress(
+        progress.find(({ challengeId }) => challengeId === challenge.id),
+        termsOn(challenge, date).goal,
+      ),
       challengeId: challenge.id,
       challenge: describeChallenge(challenge),
       lapsed: statusAt(membership, now) === 'lapsed',
@@ -66,9 +90,15 @@ export function readToday(ctx: MemberContext): Today {
     timezone: zone,
     challenges: items.filter(isActive),
     inactive: items.filter((item) => !isActive(item)),
-    tallies: Object.fromEntries(totalsOfDay(db).all(key).map((total) => [total.track, total])),
+    tallies: Object.fromEntries(
+      totalsOfDay(db)
+        .all(key)
+        .map((total) => [total.track, total]),
+    ),
     logs: logsOfDay(db).all(key),
-    paidChallengeIds: progress.filter(({ completedAt }) => completedAt !== null).map(({ challengeId }) => challengeId),
+    paidChallengeIds: progress
+      .filter(({ completedAt }) => completedAt !== null)
+      .map(({ challengeId }) => challengeId),
     coinsEarned: progress.reduce((sum, { coinsGranted }) => sum + coinsGranted, 0),
     coinCap: settings.DAILY_COIN_CAP,
   };

@@ -14,7 +14,13 @@ const storedTotal = prepared((db) =>
   db
     .select({ health: dailyTotals.health, logged: dailyTotals.logged, meals: dailyTotals.meals })
     .from(dailyTotals)
-    .where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date')), eq(dailyTotals.track, param('track'))))
+    .where(
+      and(
+        eq(dailyTotals.userId, param('userId')),
+        eq(dailyTotals.date, param('date')),
+        eq(dailyTotals.track, param('track')),
+      ),
+    )
     .prepare(),
 );
 
@@ -22,7 +28,15 @@ const logsBefore = prepared((db) =>
   db
     .select({ source: logs.source, value: logs.value, meal: logs.meal })
     .from(logs)
-    .where(and(eq(logs.userId, param('userId')), eq(logs.date, param('date')), eq(logs.track, param('track')), eq(logs.undone, false), lt(logs.occurredAt, param('cutoff'))))
+    .where(
+      and(
+        eq(logs.userId, param('userId')),
+        eq(logs.date, param('date')),
+        eq(logs.track, param('track')),
+        eq(logs.undone, false),
+        lt(logs.occurredAt, param('cutoff')),
+      ),
+    )
     .prepare(),
 );
 

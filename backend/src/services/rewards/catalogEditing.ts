@@ -6,13 +6,22 @@ import { newId } from '../../core/ids.ts';
 import { isRepeat, requestHashOf } from '../../core/repeats.ts';
 import { rewards } from '../../models/rewards.ts';
 import type { MemberContext } from '../context.ts';
-import { describeReward } from './catalog.ts';
 
 export function createReward(ctx: MemberContext, request: Body<'POST /admin/rewards'>): Reward {
   const { db, now, userId } = ctx;
-  const earlier = db.select().from(rewards).where(and(eq(rewards.createdBy, userId), eq(rewards.clientId, request.clientId))).get();
-  if (isRepeat(earlier, request)) return describeReward(ctx, earlier);
+  const earlier = db
+    .select()
+    .from(rewards)
+    .where(and(eq(rewards.createdBy, userId), eq(rewards.clientId, request.clientId)))
+    .get();
+  if (isRepeat(earlier, request)) return earlier;
 
-  const row = { ...request, id: newId(), brand: request.title, createdBy: userId, requestHash: requestHashOf(request), createdAt: now };
-  return describeReward(ctx, db.insert(rewards).values(row).returning().get());
+  const row = {
+    ...request,
+    id: newId(),
+    createdBy: userId,
+    requestHash: requestHashOf(request),
+    createdAt: now,
+  };
+  return db.insert(rewards).values(row).returning().get();
 }

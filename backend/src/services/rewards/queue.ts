@@ -19,11 +19,26 @@ function loadRequest({ db }: Context, id: string): RedemptionRow {
 
 export function listQueue({ db }: Context, { cursor }: Query<'GET /admin/redemptions'>): Page<QueuedRequest> {
   const after = readCursor(cursor, z.string()) ?? '';
-  const rows = db.select({ ...getTableColumns(redemptions), memberName: users.displayName }).from(redemptions).innerJoin(users, eq(users.id, redemptions.userId)).where(and(eq(redemptions.status, 'pending'), gt(redemptions.id, after))).orderBy(redemptions.id).limit(PAGE_FETCH).all();
-  return toPage(rows, ({ id }) => id, (row) => row);
+  const rows = db
+    .select({ ...getTableColumns(redemptions), memberName: users.displayName })
+    .from(redemptions)
+    .innerJoin(users, eq(users.id, redemptions.userId))
+    .where(and(eq(redemptions.status, 'pending'), gt(redemptions.id, after)))
+    .orderBy(redemptions.id)
+    .limit(PAGE_FETCH)
+    .all();
+  return toPage(
+    rows,
+    ({ id }) => id,
+    (row) => row,
+  );
 }
 
-export function fulfilRequest(ctx: MemberContext, id: string, { code, note }: Body<'POST /admin/redemptions/:id/fulfil'>): Redemption {
+export function fulfilRequest(
+  ctx: MemberContext,
+  id: string,
+  { code, note }: Body<'POST /admin/redemptions/:id/fulfil'>,
+): Redemption {
   const request = loadRequest(ctx, id);
   if (request.userId === ctx.userId) throw forbidden('Another operator must fulfil your own request.');
   if (!code && !note) throw invalid({ field: 'code', message: 'Give a code or a tracking note' });

@@ -12,24 +12,45 @@ import { openSentCode } from './codes.ts';
 import { endRequest } from './ending.ts';
 
 function loadOwnRequest({ db, userId }: MemberContext, id: string): RedemptionRow {
-  return found(db.select().from(redemptions).where(and(eq(redemptions.id, id), eq(redemptions.userId, userId))).get(), 'request');
+  return found(
+    db
+      .select()
+      .from(redemptions)
+      .where(and(eq(redemptions.id, id), eq(redemptions.userId, userId)))
+      .get(),
+    'request',
+  );
 }
 
-export function listOwnRequests({ db, userId }: MemberContext, { cursor }: Query<'GET /redemptions'>): Page<Redemption> {
+export function listOwnRequests(
+  { db, userId }: MemberContext,
+  { cursor }: Query<'GET /redemptions'>,
+): Page<Redemption> {
   const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
   const rows = db
     .select()
     .from(redemptions)
-    .where(and(eq(redemptions.userId, userId), before && sql`(${redemptions.createdAt}, ${redemptions.id}) < (${before[0]}, ${before[1]})`))
+    .where(
+      and(
+        eq(redemptions.userId, userId),
+        before && sql`(${redemptions.createdAt}, ${redemptions.id}) < (${before[0]}, ${before[1]})`,
+      ),
+    )
     .orderBy(desc(redemptions.createdAt), desc(redemptions.id))
     .limit(PAGE_FETCH)
     .all();
-  return toPage(rows, ({ createdAt, id }) => [createdAt, id], (row) => row);
+  return toPage(
+    rows,
+    ({ createdAt, id }) => [createdAt, id],
+    (row) => row,
+  );
 }
 
 export function cancelRequest(ctx: MemberContext, id: string): Redemption {
   const request = loadOwnRequest(ctx, id);
-  return request.cancelled ? request : endRequest(ctx, request, { status: 'rejected', reason: 'Cancelled by the member', cancelled: true });
+  return request.cancelled
+    ? request
+    : endRequest(ctx, request, { status: 'rejected', reason: 'Cancelled by the member', cancelled: true });
 }
 
 export function revealCode(ctx: MemberContext, id: string): RevealedCode {

@@ -20,7 +20,11 @@ export function ChallengeCard({ challenge, added, canAdd, date }: Props): ReactE
   const { title, goal, unit, startDate } = challenge;
   return (
     <Card>
-      <Headline {...kindLooks[challenge.kind]} title={title} note={t('challenges.daily', { goal, unit })}>
+      <Headline
+        {...kindLooks[challenge.kind]}
+        title={title}
+        note={t('challenges.daily', { goal, counted: unit })}
+      >
         {added && (
           <IconButton
             icon="checkmark"

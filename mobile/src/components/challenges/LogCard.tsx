@@ -38,7 +38,7 @@ export function LogCard({ challenge, logs }: Props): ReactElement {
   return (
     <Card>
       <Field
-        label={t('challenges.logLabel', { unit })}
+        label={t('challenges.logLabel', { counted: unit })}
         inputMode={whole ? 'numeric' : 'decimal'}
         value={typed}
         error={error}
@@ -52,7 +52,7 @@ export function LogCard({ challenge, logs }: Props): ReactElement {
       {undoable.map((log) => (
         <Row spread key={log.clientId}>
           <View>
-            <Text variant="label">{t('challenges.amount', { value: log.value, unit })}</Text>
+            <Text variant="label">{t('challenges.amount', { value: log.value, counted: unit })}</Text>
             <Text variant="note">{formatInstant(log.occurredAt)}</Text>
           </View>
           <Button look="plain" label={t('challenges.undo')} onPress={() => actions.undo(log)} />

@@ -40,7 +40,7 @@ export function GoalCard({ item, today, onPress }: Props): ReactElement {
       </Headline>
       <Row spread>
         <Text variant="note" color={colors.text}>
-          {t('challenges.progress', { value, goal, unit: challenge.unit })}
+          {t('challenges.progress', { value, goal, counted: challenge.unit })}
         </Text>
         <Text
           variant="label"

@@ -40,7 +40,7 @@ export function useChallengeActions(challenge: Challenge): ChallengeActions {
       return queue({
         route: 'POST /progress',
         sent: { body: { ...record, kind, challengeId: kind === 'custom' ? challengeId : undefined } },
-        label: t('challenges.amount', { value, unit }),
+        label: t('challenges.amount', { value, counted: unit }),
         change: { type: 'log', log: { ...record, track: trackOf(challenge), undone: false } },
       });
     },
@@ -48,7 +48,7 @@ export function useChallengeActions(challenge: Challenge): ChallengeActions {
       queue({
         route: 'DELETE /progress/:clientId',
         sent: { params: { clientId } },
-        label: t('outbox.undo', { amount: t('challenges.amount', { value, unit }) }),
+        label: t('outbox.undo', { amount: t('challenges.amount', { value, counted: unit }) }),
         change: { type: 'undo', clientId },
       }),
   };

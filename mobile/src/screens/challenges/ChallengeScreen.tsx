@@ -48,7 +48,7 @@ export function ChallengeScreen({ route }: Props): ReactElement {
       {!isManual && <Notice accent="grey" icon="information-circle" text={t('challenges.noTracker')} />}
       <HistoryCard challenge={challenge} />
       <Card>
-        <Fact label={t('challenges.goal')} value={t('challenges.daily', { goal, unit: challenge.unit })} />
+        <Fact label={t('challenges.goal')} value={t('challenges.daily', { goal, counted: challenge.unit })} />
         <Fact label={t('challenges.source')} value={t(`sources.${challenge.source}`)} />
         <Fact
           label={t('challenges.reward')}

@@ -22,7 +22,7 @@ export function AdminScreen(): ReactElement {
         icon="gift"
         accent="orange"
         title={request.title}
-        note={`${request.memberName} · ${formatInstant(request.createdAt)}`}
+        note={`${request.memberName}\n${formatInstant(request.createdAt)}`}
       >
         <Pill accent="amber" label={t('common.coins', { count: request.coins })} />
       </Headline>
