@@ -6,6 +6,7 @@ import type { Redemption, Reward } from '@fitness/domain/schemas/rewards';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { isRefusal } from '../../services/failure';
 import { useAccount } from '../accounts/useAccount';
@@ -36,11 +37,17 @@ export function useRecentRequests(): Instant[] {
 /** The request's id is kept until the server has answered, so a second tap after a lost reply or a restart can't charge twice. */
 export function useRedeem(): UseMutationResult<void, Error, Reward> {
   const { userId } = useAccount();
+  const { data: history = [] } = useRedemptions();
+  // A request that had ended before this confirmation opened is not the one being retried.
+  const [ended] = useState(() =>
+    history.filter(({ status }) => status !== 'pending').map(({ clientId }) => clientId),
+  );
   const { mutateAsync } = useAction('POST /redemptions', SHOWING_REQUESTS);
   return useMutation({
     async mutationFn({ id: rewardId, coinCost }) {
       const key = `redeeming:${userId}:${rewardId}`;
-      const clientId = (await AsyncStorage.getItem(key)) ?? randomUUID();
+      const unanswered = await AsyncStorage.getItem(key);
+      const clientId = unanswered && !ended.includes(unanswered) ? unanswered : randomUUID();
       await AsyncStorage.setItem(key, clientId);
       try {
         await mutateAsync({ body: { clientId, rewardId, coinCost } });
