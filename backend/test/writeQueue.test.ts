@@ -1,0 +1,43 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { testWorld } from './support/testWorld.ts';
+import { createWriteQueue } from '../src/db/writeQueue.ts';
+import { DATABASE_FILE } from '../src/services/runtime.ts';
+
+test('a failing command is undone, and the others in its batch are kept', async () => {
+  const sqlite = new Database(':memory:').exec('create table notes (text)');
+  onTestFinished(() => void sqlite.close());
+  const enqueue = createWriteQueue(sqlite);
+  const results = await Promise.allSettled(
+    ['first', 'bad', 'last'].map((text) =>
+      enqueue(() => {
+        sqlite.prepare('insert into notes values (?)').run(text);
+        if (text === 'bad') throw new Error('refused');
+      }),
+    ),
+  );
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(sqlite.prepare('select text from notes').pluck().all()).toEqual(['first', 'last']);
+});
+
+test('a locked database gives 503, and the retry is saved once', async () => {
+  const directory = mkdtempSync(join(tmpdir(), 'fitness-lock-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const world = await testWorld({ env: { DATA_DIR: directory }, logger: false });
+  const member = await world.member();
+  await member.take(await world.challenge());
+  const body = { clientId: 'log', kind: 'reading', value: 5, source: 'manual' } as const;
+
+  const rival = new Database(join(directory, DATABASE_FILE)).exec('begin immediate');
+  const refusal = await member.attempt('POST /progress', { body });
+  rival.close();
+  expect(refusal.status).toBe(503);
+  expect(refusal.headers).toHaveProperty('retry-after');
+  await member.call('POST /progress', { body });
+  expect((await member.today()).challenges).toMatchObject([{ value: 5 }]);
+});
