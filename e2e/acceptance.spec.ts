@@ -37,6 +37,7 @@ test('check 9: redemption blocked by balance', async ({ page, world }) => {
   await world.reward({ coinCost: 150 });
   await signIn(page, await world.member({ coins: 100 }));
   await openTab(page, 'Rewards');
+  await button(page, /Coffee card/).click();
   await expect(button(page, 'Redeem')).toBeDisabled();
   await expect(text(page, '50 coins short')).toBeVisible();
 });

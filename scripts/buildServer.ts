@@ -7,8 +7,10 @@ import manifest from '../package.json' with { type: 'json' };
 
 export async function buildServer(outdir: string): Promise<void> {
   await build({
-    entryPoints: ['backend/src/cli/main.ts'],
-    entryNames: '[name]',
+    entryPoints: {
+      main: 'backend/src/cli/main.ts',
+      parseWorker: 'backend/src/services/codeImport/parseThread.ts',
+    },
     outdir,
     bundle: true,
     splitting: true,

@@ -6,6 +6,7 @@ import { testWorld } from './support/testWorld.ts';
 const PUBLIC: Route[] = [
   'GET /health',
   'GET /service',
+  'GET /pictures/:id',
   'POST /auth/sign-up',
   'POST /auth/sign-in',
   'POST /auth/refresh',

@@ -60,6 +60,7 @@ describe('completing', () => {
     await member.log('reading', 4);
     expect(await member.me()).toMatchObject({ xp: 80, coins: 50, level: 2 });
     expect((await member.call('GET /me/ledger')).items).toMatchObject([
+      { delta: 0, withheld: 20, balance: 50 },
       { delta: 10, withheld: 10, balance: 50 },
       { delta: 20 },
       { delta: 20 },

@@ -9,11 +9,12 @@ test('an oversized value in any query field gets a 400 that names the field', as
   expect.hasAssertions();
   const operator = await (await testWorld()).operator();
   for (const route of Object.keys(api) as Route[]) {
-    const { query }: Endpoint = api[route];
+    const { query, takesFile }: Endpoint = api[route];
     if (!(query instanceof z.ZodObject)) continue;
     for (const field of Object.keys(query.shape)) {
       const answer = await operator.attempt(route, {
         params: { id: 'x', challengeId: 'x' },
+        body: takesFile && Buffer.from('file'),
         query: { [field]: 'x'.repeat(5000) },
       });
       expect.soft(answer, `${route} ${field}`).toMatchObject({ status: 400, body: { errors: [{ field }] } });

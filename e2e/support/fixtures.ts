@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, test as base, type Page } from '@playwright/test';
 
 import type { Member } from '../../backend/test/support/caller.ts';
 import { createWorld, PASSWORD, type World } from '../../backend/test/support/world.ts';
@@ -50,6 +50,24 @@ export async function logPages(page: Page, pages: string) {
 export async function goOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.context().setOffline(true);
+}
+
+export const choice = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true }).last();
+export const tick = (page: Page, name: string | RegExp) =>
+  page.getByRole('checkbox', { name, exact: true }).last();
+export const field = (page: Page, label: string | RegExp) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+export const sees = (page: Page, words: string | RegExp) => expect(text(page, words)).toBeVisible();
+export const confirm = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+
+export async function chooseFile(page: Page, trigger: string, name: string, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, trigger).click();
+  await (
+    await chooser
+  ).setFiles({ name, buffer, mimeType: name.endsWith('.png') ? 'image/png' : 'text/csv' });
 }
 
 export { expect };

@@ -6,7 +6,10 @@ import { communityRoutes } from './communities.ts';
 import { foodRoutes } from './food.ts';
 import type { Router } from './http/router.ts';
 import { pickRoutes } from './picks.ts';
+import { pictureRoutes } from './pictures.ts';
+import { programmeRoutes } from './programme.ts';
 import { progressRoutes } from './progress.ts';
+import { queueRoutes } from './queue.ts';
 import { rewardAdminRoutes } from './rewardAdmin.ts';
 import { rewardRoutes } from './rewards.ts';
 
@@ -18,7 +21,10 @@ export const SUBJECT_ROUTES: ((route: Router) => void)[] = [
   communityRoutes,
   foodRoutes,
   pickRoutes,
+  pictureRoutes,
+  programmeRoutes,
   progressRoutes,
+  queueRoutes,
   rewardAdminRoutes,
   rewardRoutes,
 ];

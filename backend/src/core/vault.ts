@@ -7,17 +7,20 @@ const CIPHER = 'aes-256-gcm';
 
 /** Encrypts what must not be readable from the database file. */
 export interface Vault {
+  /** For making the same vault in a worker thread. */
+  masterKey: Uint8Array;
   seal(text: string): Buffer;
   open(sealed: Buffer): string;
   /** A keyed hash: equal texts match, and a stolen database can't be tested against guesses. */
   fingerprint(text: string): string;
 }
 
-export function createVault(masterKey: Buffer): Vault {
+export function createVault(masterKey: Uint8Array): Vault {
   const derive = (purpose: string): Buffer =>
     Buffer.from(hkdfSync('sha256', masterKey, '', purpose, KEY_BYTES));
   const [sealKey, fingerprintKey] = [derive('seal'), derive('fingerprint')];
   return {
+    masterKey,
     seal(text) {
       const nonce = randomBytes(NONCE_BYTES);
       const cipher = createCipheriv(CIPHER, sealKey, nonce);

@@ -5,18 +5,26 @@ import Database from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
+import { openCode, sealCode } from '../core/codeSealing.ts';
+import type { Vault } from '../core/vault.ts';
+
 export type Db = BetterSQLite3Database & { $client: Database.Database };
 
 // Waiting for a lock stops the whole process, so wait briefly and let the caller retry.
 const LOCK_WAIT_MS = 200;
 
-export function openDatabase(path: string, lockWaitMs: number = LOCK_WAIT_MS): Db {
+export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LOCK_WAIT_MS): Db {
   const sqlite = new Database(path);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma('secure_delete = FAST');
   // SQLite's own lower() knows only ASCII.
   sqlite.function('comparison_key', { deterministic: true }, comparisonKey);
+  sqlite.function(
+    'code_fingerprint',
+    (sealed: Buffer) => sealCode(vault, openCode(vault, sealed)).fingerprint,
+  );
   const db = drizzle(sqlite, { casing: 'snake_case' });
   migrate(db, { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) });
   sqlite.pragma(`busy_timeout = ${lockWaitMs}`);

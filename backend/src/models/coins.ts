@@ -23,6 +23,10 @@ export const ledger = sqliteTable(
   (table) => [
     uniqueIndex('ledger_pays_once').on(table.userId, table.reason, table.refId),
     index('ledger_by_user').on(table.userId),
+    // Nearly every row is a challenge's; this finds the few others without passing over those.
+    index('ledger_other_than_challenges')
+      .on(table.userId)
+      .where(sql`reason != 'challenge'`),
     check('running_balance_not_negative', sql`${table.balance} >= 0`),
   ],
 );

@@ -19,6 +19,7 @@ export const communities = sqliteTable(
     coverUrl: text(),
     priceTier: text({ enum: PRICE_TIERS }).notNull(),
     memberCount: integer().notNull().default(0),
+    coinsStopped: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
   },
   (table) => [

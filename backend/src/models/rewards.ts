@@ -1,4 +1,4 @@
-import { DELIVERIES, REWARD_KINDS } from '@fitness/domain/schemas/rewards';
+import { CATEGORIES, DELIVERIES, REWARD_KINDS } from '@fitness/domain/rules/shelves';
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
@@ -17,7 +17,19 @@ export const rewards = sqliteTable(
     kind: text({ enum: REWARD_KINDS }).notNull(),
     delivery: text({ enum: DELIVERIES }).notNull(),
     coinCost: integer().notNull(),
+    /** For manual delivery. A pool's stock is in its lots. */
     stock: integer().notNull(),
+    brand: text().notNull().default(''),
+    category: text({ enum: CATEGORIES }).notNull().default('other'),
+    faceCents: integer(),
+    currency: text(),
+    imageUrl: text(),
+    minLevel: integer().notNull().default(1),
+    countries: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    terms: text().notNull().default(''),
+    instructions: text().notNull().default(''),
+    arrival: text().notNull().default(''),
+    archived: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
   },
   (table) => [

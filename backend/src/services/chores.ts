@@ -1,9 +1,13 @@
 import { forgetExpiredTokens } from './accounts/tokens.ts';
 import type { Context, Store } from './context.ts';
+import { eraseOldAddresses } from './rewards/addresses.ts';
+import { reserveForWaiting } from './rewards/pool.ts';
 
 const CHORES: ((ctx: Context) => void)[] = [
   // One a line, run in this order.
   forgetExpiredTokens,
+  eraseOldAddresses,
+  reserveForWaiting,
 ];
 
 /** Work that falls due with time alone. The server runs it at start and every few minutes. */

@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Context, Store } from './context.ts';
 import { systemClock, type Clock } from '../core/clock.ts';
 import { StartupError } from '../core/errors.ts';
 import { loadKey } from '../core/keyFile.ts';
@@ -10,6 +9,7 @@ import type { Settings } from '../core/settings.ts';
 import { createVault, KEY_BYTES } from '../core/vault.ts';
 import { openDatabase } from '../db/connection.ts';
 import { createWriteQueue } from '../db/writeQueue.ts';
+import type { Context, Store } from './context.ts';
 
 export const DATABASE_FILE = 'app.sqlite';
 export const KEY_FILE = 'secret.key';
@@ -43,7 +43,7 @@ export function openRuntime(
 ): Runtime {
   const { path, key } = locateData(settings.DATA_DIR, storage);
   const vault = createVault(key);
-  const db = openDatabase(path, lockWaitMs);
+  const db = openDatabase(path, vault, lockWaitMs);
   const enqueue = createWriteQueue(db.$client);
   const context = (): Context => ({ db, now: clock(), settings, vault });
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Kind } from '@fitness/domain/rules/kinds';
 import type { Answer, Route, Sent, SentArguments } from '@fitness/domain/schemas/api';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
+import type { TypedCode } from '@fitness/domain/schemas/queue';
 import { locate, type RequestParts } from '@fitness/domain/schemas/request';
 import type { Reward } from '@fitness/domain/schemas/rewards';
 import type { FastifyInstance } from 'fastify';
@@ -18,11 +19,15 @@ export class Visitor {
   async attempt(route: Route, parts: RequestParts = {}) {
     const { method, url } = locate(route, parts);
     const token = this.accessToken();
+    const isFile = parts.body instanceof Uint8Array;
     const response = await this.app.inject({
       method: method as 'GET',
       url,
-      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-      payload: JSON.stringify(parts.body),
+      headers: {
+        'content-type': isFile ? 'application/octet-stream' : 'application/json',
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+      payload: isFile ? Buffer.from(parts.body as Uint8Array) : JSON.stringify(parts.body),
     });
     const isJson = String(response.headers['content-type']).includes('json');
     return {
@@ -88,6 +93,22 @@ export class Member extends Visitor {
     return this.call('POST /progress', {
       body: { clientId: randomUUID(), kind, value, source: 'manual', ...rest },
     });
+  }
+
+  importCodes(
+    { id }: Reward,
+    file: string | Buffer,
+    query: Sent<'POST /admin/rewards/:id/codes'>['query'] = {},
+  ) {
+    return this.call('POST /admin/rewards/:id/codes', { params: { id }, query, body: Buffer.from(file) });
+  }
+
+  fulfil({ id }: { id: string }, body: TypedCode = {}) {
+    return this.call('POST /admin/redemptions/:id/fulfil', { params: { id }, body });
+  }
+
+  reveal({ id }: { id: string }) {
+    return this.call('POST /redemptions/:id/reveal', { params: { id } });
   }
 
   redeem({ id, coinCost }: Reward, rest: Partial<Sent<'POST /redemptions'>['body']> = {}) {

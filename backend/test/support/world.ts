@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { KIND_RULES } from '@fitness/domain/rules/kinds';
 import type { Sent } from '@fitness/domain/schemas/api';
+import type { Reward } from '@fitness/domain/schemas/rewards';
 
-import { Member, Visitor } from './caller.ts';
-import { TestClock } from './clock.ts';
 import { buildApp, type AppOptions } from '../../src/api/app.ts';
 import { hashPassword } from '../../src/core/passwords.ts';
 import { readSettings } from '../../src/core/settings.ts';
@@ -13,7 +12,10 @@ import { createAccount } from '../../src/services/accounts/signIn.ts';
 import { issueTokens } from '../../src/services/accounts/tokens.ts';
 import { audit } from '../../src/services/audit/audit.ts';
 import { moveCoins } from '../../src/services/coins/ledger.ts';
+import { loadReward } from '../../src/services/rewards/catalog.ts';
 import { openRuntime } from '../../src/services/runtime.ts';
+import { Member, Visitor } from './caller.ts';
+import { TestClock } from './clock.ts';
 
 export const PASSWORD = 'correct horse battery';
 const passwordHash = hashPassword(PASSWORD);
@@ -136,9 +138,18 @@ export async function createWorld({
     return (await operator()).call('POST /admin/rewards', { body });
   }
 
+  /** A $5 card whose pool holds the codes of `file`. */
+  async function pool(file?: string, fields: Partial<Sent<'POST /admin/rewards'>['body']> = {}) {
+    const card = await reward({ delivery: 'pool', stock: 0, faceCents: 500, currency: 'USD', ...fields });
+    if (file) await (await operator()).importCodes(card, file);
+    return card;
+  }
+
   return {
     app,
     runtime,
+    pool,
+    stockOf: ({ id }: Reward) => runtime.read((ctx) => loadReward(ctx, id).stock),
     clock,
     timezone,
     visitor: new Visitor(app),

@@ -14,10 +14,13 @@ export interface EarlierTerms extends Terms {
 }
 
 /** `earlierTerms` is in order of `until`; the challenge's own fields are its newest terms. */
-export function termsOn(challenge: Terms & { earlierTerms: readonly EarlierTerms[] }, day: Day): Terms {
+export function termsOn(
+  challenge: Terms & { earlierTerms: readonly EarlierTerms[]; coinsStopped: boolean },
+  day: Day,
+): Terms {
   const { goal, xpReward, coinReward } =
     challenge.earlierTerms.find(({ until }) => day <= until) ?? challenge;
-  return { goal, xpReward, coinReward };
+  return { goal, xpReward, coinReward: challenge.coinsStopped ? 0 : coinReward };
 }
 
 export function isRunning(

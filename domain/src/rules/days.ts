@@ -71,6 +71,12 @@ export function monthOf(day: Day): string {
   return day.slice(0, 7);
 }
 
+/** The `count` months that end with that of `day`, oldest first. */
+export function monthsEnding(day: Day, count: number): string[] {
+  const month = monthOf(day);
+  return count === 1 ? [month] : [...monthsEnding(shiftDay(`${month}-01`, -1), count - 1), month];
+}
+
 export function shiftInstant(instant: Instant, milliseconds: number): Instant {
   return new Date(Date.parse(instant) + milliseconds).toISOString();
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Endpoints } from './endpoint.ts';
-import { day, id, instant, line, timeZoneInput } from './fields.ts';
 import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
 import { comparisonKey } from '../rules/names.ts';
 import { TIERS } from '../rules/prices.ts';
+import type { Endpoints } from './endpoint.ts';
+import { countryInput, day, id, idInput, instant, line, timeZoneInput } from './fields.ts';
 
 export const ROLES = ['member', 'creator', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -26,6 +26,8 @@ export const profileInput = z.object({
     .max(MAX_INTERESTS, `Choose up to ${MAX_INTERESTS}`)
     .overwrite((kinds) => [...new Set(kinds)]),
   timezone: timeZoneInput,
+  country: countryInput.nullable(),
+  savingFor: idInput.nullable().describe('The reward to pin as a saving goal'),
   creatorMode: z.boolean(),
   onboarded: z.literal(true),
 });
@@ -48,6 +50,7 @@ export const user = z.object({
   streakBest: z.number(),
   lastStreakDate: day.nullable(),
   timezone: z.string(),
+  country: z.string().nullable(),
   onboarded: z.boolean(),
   createdAt: instant,
 });

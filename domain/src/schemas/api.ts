@@ -6,8 +6,12 @@ import { challengeEndpoints } from './challenges.ts';
 import { coinEndpoints } from './coins.ts';
 import { communityEndpoints } from './communities.ts';
 import { foodEndpoints } from './food.ts';
+import { giftCodeEndpoints } from './giftCodes.ts';
 import { pickEndpoints } from './picks.ts';
+import { pictureEndpoints } from './pictures.ts';
+import { programmeEndpoints } from './programme.ts';
 import { progressEndpoints } from './progress.ts';
+import { queueEndpoints } from './queue.ts';
 import { rewardAdminEndpoints } from './rewardAdmin.ts';
 import { rewardEndpoints } from './rewards.ts';
 import { serviceEndpoints } from './service.ts';
@@ -21,6 +25,10 @@ export const api = {
   ...communityEndpoints,
   ...foodEndpoints,
   ...pickEndpoints,
+  ...pictureEndpoints,
+  ...programmeEndpoints,
+  ...queueEndpoints,
+  ...giftCodeEndpoints,
   ...progressEndpoints,
   ...rewardAdminEndpoints,
   ...rewardEndpoints,
@@ -39,8 +47,16 @@ type ParamNames<Path> = Path extends `${string}:${infer Rest}`
 
 export type Params<R extends Route> = Record<ParamNames<R>, string>;
 export type Query<R extends Route> = Api[R] extends { query: infer Schema } ? z.output<Schema> : undefined;
-export type Body<R extends Route> = Api[R] extends { body: infer Schema } ? z.output<Schema> : undefined;
-export type Answer<R extends Route> = Api[R] extends { response: infer Schema } ? z.output<Schema> : void;
+export type Body<R extends Route> = Api[R] extends { body: infer Schema }
+  ? z.output<Schema>
+  : Api[R] extends { takesFile: true }
+    ? Uint8Array
+    : undefined;
+export type Answer<R extends Route> = Api[R] extends { response: infer Schema }
+  ? z.output<Schema>
+  : Api[R] extends { givesFile: string }
+    ? Uint8Array
+    : void;
 
 type Part<Name extends string, Value> = object extends Value
   ? Partial<Record<Name, Value>>
@@ -49,6 +65,7 @@ type Part<Name extends string, Value> = object extends Value
 /** What a caller sends: only the parts that the route has. */
 export type Sent<R extends Route> = Part<'params', Params<R>> &
   (Api[R] extends { query: infer Schema } ? Part<'query', z.input<Schema>> : unknown) &
-  (Api[R] extends { body: infer Schema } ? Part<'body', z.input<Schema>> : unknown);
+  (Api[R] extends { body: infer Schema } ? Part<'body', z.input<Schema>> : unknown) &
+  (Api[R] extends { takesFile: true } ? { body: Uint8Array } : unknown);
 
 export type SentArguments<R extends Route> = object extends Sent<R> ? [sent?: Sent<R>] : [sent: Sent<R>];

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { KIND_RULES, KINDS, MEALS, SOURCES, unitFitsKind } from '../rules/kinds.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, dayInput, id, idInput, line, pageOf, pageQuery, searchText } from './fields.ts';
-import { KIND_RULES, KINDS, MEALS, SOURCES, unitFitsKind } from '../rules/kinds.ts';
 
 export const challengeFields = z.object({
   title: line(3, 60),
@@ -45,6 +45,7 @@ export const challenge = terms.extend({
     .array(terms.extend({ until: day }))
     .describe('Goals and rewards that hold through an earlier day'),
   participantCount: z.number(),
+  coinsStopped: z.boolean().describe("An operator has stopped its community's coins"),
 });
 export type Challenge = z.infer<typeof challenge>;
 

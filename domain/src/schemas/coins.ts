@@ -19,10 +19,17 @@ const ledgerRow = z.object({
 });
 export type LedgerRow = z.infer<typeof ledgerRow>;
 
+const coinMonth = z.object({ month: z.string(), earned: z.number(), spent: z.number() });
+export type CoinMonth = z.infer<typeof coinMonth>;
+
 export const coinEndpoints = {
   'GET /me/ledger': {
     summary: 'Every coin movement, newest first',
-    query: pageQuery,
+    query: pageQuery.extend({ reason: z.enum(LEDGER_REASONS).optional() }),
     response: pageOf(ledgerRow),
+  },
+  'GET /me/ledger/months': {
+    summary: 'Coins earned and spent in the last 6 months, oldest first',
+    response: z.object({ months: z.array(coinMonth) }),
   },
 } as const satisfies Endpoints;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { Endpoints } from './endpoint.ts';
-import { clientId, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
 import { KINDS } from '../rules/kinds.ts';
 import { PRICE_TIERS } from '../rules/prices.ts';
+import type { Endpoints } from './endpoint.ts';
+import { clientId, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
 
 export const MEMBERSHIP_STATUSES = ['active', 'lapsed', 'left'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
@@ -23,6 +23,7 @@ export const community = z.object({
   coverUrl: z.string().nullable(),
   priceTier: z.enum(PRICE_TIERS),
   memberCount: z.number(),
+  coinsStopped: z.boolean(),
   kinds: z.array(z.enum(KINDS)).describe('The kinds of its challenges'),
   membership: z.enum(MEMBERSHIP_STATUSES).nullable(),
   createdAt: instant,

@@ -9,9 +9,13 @@ export interface Endpoint {
   rate?: 'credentials' | 'costly';
   query?: z.ZodType;
   body?: z.ZodType;
+  /** The body is a file's bytes, sent as `application/octet-stream`. */
+  takesFile?: true;
+  /** The answer is a file of this media type. */
+  givesFile?: string;
   /** Raises the 64 kB limit on the body. */
   maxBytes?: number;
-  /** Without this, the answer is 204. */
+  /** Without this or a file, the answer is 204. */
   response?: z.ZodType;
 }
 

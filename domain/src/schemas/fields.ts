@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { COUNTRY_NAMES } from '../rules/countries.ts';
 import { isTimeZone } from '../rules/days.ts';
 
 export const PAGE_SIZE = 30;
@@ -80,3 +81,12 @@ export const problem = z.looseObject({
   errors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
 });
 export type ProblemDetail = z.infer<typeof problem>;
+
+export const countryInput = z
+  .string()
+  .toUpperCase()
+  .refine((code) => Object.hasOwn(COUNTRY_NAMES, code), 'Use a two-letter country code, such as US');
+
+export const flagInput = z.union([z.boolean(), z.stringbool()]);
+
+export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;

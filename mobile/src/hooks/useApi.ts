@@ -14,8 +14,8 @@ import {
 import { useSyncExternalStore } from 'react';
 
 import { refresh } from '../services/account';
-import { useAccount } from './accounts/useAccount';
 import { sendAs } from '../services/http/client';
+import { useAccount } from './accounts/useAccount';
 
 export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
 export type Action<R extends Route> = UseMutationResult<Answer<R>, Error, Sent<R>>;
@@ -42,6 +42,23 @@ export function usePages<R extends Route>(route: R, ...[sent]: SentArguments<R>)
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Every page of a short list, for searching on the device. */
+export function useWholeList<R extends Route>(
+  route: R,
+  ...[sent]: SentArguments<R>
+): UseQueryResult<ItemOf<R>[]> {
+  const { userId } = useAccount();
+  const parts = (sent ?? {}) as RequestParts;
+  async function itemsFrom(cursor?: string): Promise<ItemOf<R>[]> {
+    const { items, nextCursor } = await sendAs<Page<ItemOf<R>>>(userId, route, {
+      ...parts,
+      query: { ...parts.query, cursor },
+    });
+    return nextCursor ? [...items, ...(await itemsFrom(nextCursor))] : items;
+  }
+  return useQuery({ queryKey: [route, parts, 'whole'], queryFn: () => itemsFrom() });
 }
 
 /** A write that needs the server now. `outdates` is read again after a failure too, since its reply may be all that was lost. */

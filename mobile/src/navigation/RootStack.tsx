@@ -4,16 +4,14 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 
+import { IconButton } from '../components/ui/IconButton';
 import { t } from '../i18n';
-import { linking, type RootRoutes } from './routes';
+import { colors } from '../theme/tokens';
+import { screenNamed } from './loadScreen';
+import { linking, PAGE_NAMES, PAGES, type RootRoutes } from './routes';
+import { framed } from './ScreenFrame';
 import { Tabs } from './Tabs';
 import { titleBar } from './titleBar';
-import { OnboardingScreen } from '../screens/accounts/OnboardingScreen';
-import { SignInScreen } from '../screens/accounts/SignInScreen';
-import { ChallengeScreen } from '../screens/challenges/ChallengeScreen';
-import { CommunityScreen } from '../screens/communities/CommunityScreen';
-import { AdminScreen } from '../screens/rewards/AdminScreen';
-import { colors } from '../theme/tokens';
 
 type Props = { user: User | null };
 
@@ -41,39 +39,48 @@ export function RootStack({ user }: Props): ReactElement {
     >
       <StatusBar style={user?.onboarded ? 'light' : 'dark'} />
       <Stack.Navigator
+        screenLayout={framed}
         screenOptions={{
           ...titleBar,
           cardStyle: { flex: 1 },
-          headerBackButtonDisplayMode: 'minimal',
-          headerBackAccessibilityLabel: t('common.back'),
+          headerLeft: ({ onPress }) => (
+            <IconButton
+              icon="chevron-back"
+              label={t('common.back')}
+              ink={colors.onColor}
+              ground={colors.brand}
+              onPress={onPress}
+            />
+          ),
         }}
       >
         {!user && (
           <Stack.Group screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="SignUp" component={SignInScreen} />
+            <Stack.Screen name="SignIn" component={screenNamed('SignInScreen')} />
+            <Stack.Screen name="SignUp" component={screenNamed('SignInScreen')} />
           </Stack.Group>
         )}
         {user?.onboarded === false && (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} options={{ headerShown: false }} />
+          <Stack.Screen
+            name="Onboarding"
+            component={screenNamed('OnboardingScreen')}
+            options={{ headerShown: false }}
+          />
         )}
         {user?.onboarded && (
           <>
             <Stack.Screen name="Tabs" options={{ headerShown: false }}>
               {() => <Tabs first={isNewcomer ? 'Communities' : 'Today'} />}
             </Stack.Screen>
-            <Stack.Screen
-              name="Community"
-              component={CommunityScreen}
-              options={{ title: t('communities.title') }}
-            />
-            <Stack.Screen
-              name="Challenge"
-              component={ChallengeScreen}
-              options={{ title: t('challenges.title') }}
-            />
-            {user.role === 'admin' && (
-              <Stack.Screen name="Admin" component={AdminScreen} options={{ title: t('admin.title') }} />
+            {PAGE_NAMES.filter((name) => user.role === 'admin' || !PAGES[name].path.startsWith('admin')).map(
+              (name) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={screenNamed(`${name}Screen`)}
+                  options={{ title: PAGES[name].title }}
+                />
+              ),
             )}
           </>
         )}

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/ui/Icon';
+import { useSettledAttempts } from '../hooks/rewards/useRedeem';
+import { useWalletBadge } from '../hooks/rewards/useRewards';
 import { t } from '../i18n';
-import type { TabRoutes } from './routes';
-import { titleBar } from './titleBar';
-import { ProfileScreen } from '../screens/accounts/ProfileScreen';
-import { CommunitiesScreen } from '../screens/communities/CommunitiesScreen';
 import { TodayScreen } from '../screens/progress/TodayScreen';
-import { RewardsScreen } from '../screens/rewards/RewardsScreen';
 import { colors, space } from '../theme/tokens';
+import { screenNamed } from './loadScreen';
+import type { TabRoutes } from './routes';
+import { framed } from './ScreenFrame';
+import { titleBar } from './titleBar';
 
 type Props = { first: keyof TabRoutes };
 
@@ -19,8 +20,11 @@ const ICONS = { Today: 'home', Communities: 'people', Rewards: 'gift', Profile: 
 
 export function Tabs({ first }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const changedRequests = useWalletBadge();
+  useSettledAttempts();
   return (
     <Tab.Navigator
+      screenLayout={framed}
       initialRouteName={first}
       backBehavior="history"
       screenOptions={({ route: { name } }) => ({
@@ -35,9 +39,16 @@ export function Tabs({ first }: Props): ReactElement {
       })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Communities" component={CommunitiesScreen} />
-      <Tab.Screen name="Rewards" component={RewardsScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
+      <Tab.Screen name="Communities" component={screenNamed('CommunitiesScreen')} />
+      <Tab.Screen
+        name="Rewards"
+        component={screenNamed('RewardsScreen')}
+        options={{
+          tabBarBadge: changedRequests || undefined,
+          tabBarBadgeStyle: { backgroundColor: colors.danger },
+        }}
+      />
+      <Tab.Screen name="Profile" component={screenNamed('ProfileScreen')} />
     </Tab.Navigator>
   );
 }

@@ -1,17 +1,47 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
-export type TabRoutes = { Today: undefined; Communities: undefined; Rewards: undefined; Profile: undefined };
+import { t } from '../i18n';
+import type { RewardsView } from '../screens/rewards/RewardsScreen';
 
-export type RootRoutes = {
+type ById = { id: string };
+
+export type TabRoutes = {
+  Today: undefined;
+  Communities: undefined;
+  Rewards: { view?: RewardsView } | undefined;
+  Profile: undefined;
+};
+
+type PageRoutes = {
+  Community: ById;
+  Challenge: ById;
+  Reward: ById;
+  Admin: undefined;
+  RewardEditor: Partial<ById>;
+  Codes: ById;
+  Accounts: undefined;
+};
+
+export type RootRoutes = PageRoutes & {
   SignIn: undefined;
   SignUp: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Community: { id: string };
-  Challenge: { id: string };
-  Admin: undefined;
 };
+
+/** The pages above the tabs. Each is the screen of its name; one under `admin` is for operators only. */
+export const PAGES: Record<keyof PageRoutes, { path: string; title: string }> = {
+  Community: { path: 'communities/:id', title: t('communities.title') },
+  Challenge: { path: 'challenges/:id', title: t('challenges.title') },
+  Reward: { path: 'rewards/:id', title: t('rewards.title') },
+  Admin: { path: 'admin', title: t('admin.title') },
+  RewardEditor: { path: 'admin/reward/:id?', title: t('admin.catalog.editor') },
+  Codes: { path: 'admin/codes/:id', title: t('admin.codes.title') },
+  Accounts: { path: 'admin/accounts', title: t('admin.control.accounts') },
+};
+
+export const PAGE_NAMES = Object.keys(PAGES) as (keyof PageRoutes)[];
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: ['fitnesscommunity://'],
@@ -25,9 +55,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Tabs: {
         screens: { Today: 'today', Communities: 'communities', Rewards: 'rewards', Profile: 'profile' },
       },
-      Community: 'communities/:id',
-      Challenge: 'challenges/:id',
-      Admin: 'admin',
+      ...Object.fromEntries(PAGE_NAMES.map((name) => [name, PAGES[name].path])),
     },
   },
 };

@@ -14,8 +14,16 @@ import { Outbox } from './outbox';
 import { announce } from './toasts';
 
 /** Only these answers are written to the device. */
-const KEPT_OFFLINE: Route[] = ['GET /today', 'GET /me', 'GET /service', 'GET /rewards', 'GET /redemptions'];
-const CACHE_FORMAT = '1';
+const KEPT_OFFLINE: Route[] = [
+  'GET /today',
+  'GET /me',
+  'GET /service',
+  'GET /rewards',
+  'GET /redemptions',
+  'GET /me/standing',
+];
+// Raise it when a kept answer changes shape. The outbox is stored apart, and is not affected.
+const CACHE_FORMAT = '2';
 
 /** The cache and the outbox of one account, or of nobody while signed out. */
 export interface Account {

@@ -1,5 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Kind } from '@fitness/domain/rules/kinds';
+import type { Category } from '@fitness/domain/rules/shelves';
 
 import type { Accent } from './tokens';
 
@@ -16,4 +17,13 @@ export const kindLooks: Record<Kind, { icon: IconName; accent: Accent }> = {
   meditation: { icon: 'leaf', accent: 'cyan' },
   nutrition: { icon: 'nutrition', accent: 'green' },
   custom: { icon: 'sparkles', accent: 'indigo' },
+};
+
+export const categoryLooks: Record<Category, { icon: IconName; accent: Accent }> = {
+  food: { icon: 'cafe', accent: 'orange' },
+  shopping: { icon: 'bag-handle', accent: 'blue' },
+  books: { icon: 'book', accent: 'violet' },
+  gear: { icon: 'shirt', accent: 'cyan' },
+  giving: { icon: 'heart', accent: 'red' },
+  other: { icon: 'gift', accent: 'indigo' },
 };

@@ -33,6 +33,7 @@ export const radius = { button: 8, card: 12, sheet: 20, round: 999 } as const;
 export const shadow = {
   card: '0 2px 4px rgba(0, 0, 0, 0.1)',
   raised: '0 4px 8px rgba(0, 0, 0, 0.2)',
+  dock: '0 -2px 12px rgba(0, 0, 0, 0.1)',
 } as const;
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 480;

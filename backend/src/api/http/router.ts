@@ -11,7 +11,6 @@ import {
 import type { Endpoint } from '@fitness/domain/schemas/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { schemaOf } from './schemas.ts';
 import { forbidden } from '../../core/errors.ts';
 import { identifyCaller } from '../../services/accounts/tokens.ts';
 import {
@@ -22,6 +21,7 @@ import {
   type Store,
 } from '../../services/context.ts';
 import type { Runtime } from '../../services/runtime.ts';
+import { schemaOf } from './schemas.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -87,7 +87,10 @@ export function createRouter(app: FastifyInstance, runtime: Runtime): Router {
           typeof handler
         >[0];
         const answer = await handler(store, request as unknown as Parameters<typeof handler>[1]);
-        if (!endpoint.response) reply.code(204);
+        if (endpoint.givesFile) reply.type(endpoint.givesFile);
+        else if (!endpoint.response) reply.code(204);
+        // A public file gets a new address whenever it changes.
+        if (endpoint.givesFile && !request.caller) reply.header('cache-control', 'public, max-age=86400');
         return answer;
       },
     });

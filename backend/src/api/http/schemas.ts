@@ -7,16 +7,28 @@ import { invalid } from '../../core/errors.ts';
 
 const MAX_FIELD_ERRORS = 10;
 
+const FILE_TYPE = 'application/octet-stream';
+const file = z
+  .unknown()
+  .refine((body): boolean => Buffer.isBuffer(body), `Send the file's bytes as ${FILE_TYPE}`)
+  .meta({ type: 'string', format: 'binary' });
+
+function successOf({ response, givesFile }: Endpoint): object {
+  if (givesFile) return { 200: { content: { [givesFile]: { schema: file } } } };
+  return response ? { 200: response } : { 204: z.undefined() };
+}
+
 export function schemaOf(endpoint: Endpoint, url: string): FastifySchema {
   const params = [...url.matchAll(/:(\w+)/g)].map(([, name = '']) => [name, idInput] as const);
-  const success = endpoint.response ? { 200: endpoint.response } : { 204: z.undefined() };
+
   return {
     summary: endpoint.summary,
     security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
     ...(params.length > 0 && { params: z.object(Object.fromEntries(params)) }),
     ...(endpoint.query && { querystring: endpoint.query }),
     ...(endpoint.body && { body: endpoint.body }),
-    response: { ...success, default: problem },
+    ...(endpoint.takesFile && { body: file, consumes: [FILE_TYPE] }),
+    response: { ...successOf(endpoint), default: problem },
   };
 }
 
@@ -35,6 +47,8 @@ export function enforceSchemas(app: FastifyInstance): void {
       (data) =>
         JSON.stringify(schema.parse(data)),
   );
+
+  app.addContentTypeParser(FILE_TYPE, { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
 
   // Many clients name JSON as the content type of a PUT or DELETE that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

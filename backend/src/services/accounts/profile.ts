@@ -11,6 +11,7 @@ import { users, type UserRow } from '../../models/accounts.ts';
 import { eliteDaysOf } from '../billing/tiers.ts';
 import { pullPicksBackTo } from '../challenges/pickHistory.ts';
 import type { MemberContext } from '../context.ts';
+import { loadReward } from '../rewards/catalog.ts';
 import { loadUser } from './users.ts';
 
 const ZONE_LOCK_MS = DAY_MS;
@@ -53,6 +54,8 @@ export function updateProfile(ctx: MemberContext, change: Body<'PATCH /me'>): Us
       ...(change.displayName && claimName(ctx, change.displayName)),
       ...(change.timezone && moveZone(ctx, user, change.timezone)),
       interests: change.interests,
+      country: change.country,
+      savingFor: change.savingFor && loadReward(ctx, change.savingFor).id,
       onboarded: change.onboarded,
       role: keepsRole ? user.role : change.creatorMode ? 'creator' : 'member',
     })

@@ -3,12 +3,14 @@ import type { Check } from './check.ts';
 import { coinChecks } from './coins.ts';
 import { communityChecks } from './communities.ts';
 import { progressChecks } from './progress.ts';
+import { rewardChecks } from './rewards.ts';
 
 const CHECKS: Check[] = [
   // One subject a line.
   ...coinChecks,
   ...communityChecks,
   ...progressChecks,
+  ...rewardChecks,
 ];
 
 export interface Finding {

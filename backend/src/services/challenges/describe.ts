@@ -23,6 +23,7 @@ export const challengeColumns = {
   startDate: challenges.startDate,
   endDate: challenges.endDate,
   participantCount: challenges.participantCount,
+  coinsStopped: communities.coinsStopped,
 };
 
 export type SelectedChallenge = Omit<Challenge, 'source'>;

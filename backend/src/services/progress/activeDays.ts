@@ -78,3 +78,7 @@ export function creditDay(ctx: Context, earning: Earning): void {
   }
   saveStreak(db).run({ ...streak, userId: earning.userId });
 }
+
+export function daysPaidAfter({ db }: Context, userId: string, date: Day): { date: Day; coins: number }[] {
+  return daysAfter(db).all({ userId, date });
+}

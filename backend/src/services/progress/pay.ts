@@ -51,7 +51,8 @@ export function payCompletion(
   });
   creditDay(ctx, { userId, date, xp, coins });
   addScore(ctx, { userId, communityId: challenge.communityId, date, xp });
-  if (coins > 0) {
+  // A grant that the cap took whole gets its row too, so that the statement can say so.
+  if (coinReward > 0) {
     moveCoins(ctx, {
       userId,
       delta: coins,

@@ -1,27 +1,50 @@
 import type { Query } from '@fitness/domain/schemas/api';
 import type { Page } from '@fitness/domain/schemas/fields';
 import type { Reward } from '@fitness/domain/schemas/rewards';
-import { eq, gt } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { found } from '../../core/errors.ts';
 import { PAGE_FETCH, readCursor, toPage } from '../../core/paging.ts';
+import { param, prepared } from '../../db/prepared.ts';
 import { rewards, type RewardRow } from '../../models/rewards.ts';
 import type { Context } from '../context.ts';
+import { freshFrom, stockOnHand } from './stock.ts';
 
-export function loadReward({ db }: Context, rewardId: string): RewardRow {
-  return found(db.select().from(rewards).where(eq(rewards.id, rewardId)).get(), 'reward');
-}
+const rewardColumns = { ...getTableColumns(rewards), stock: stockOnHand };
 
-export function listRewards(ctx: Context, { cursor }: Query<'GET /rewards'>): Page<Reward> {
-  const after = readCursor(cursor, z.string()) ?? '';
-  const rows = ctx.db
-    .select()
+const rewardById = prepared((db) =>
+  db
+    .select(rewardColumns)
     .from(rewards)
-    .where(gt(rewards.id, after))
+    .where(eq(rewards.id, param('id')))
+    .prepare(),
+);
+
+const rewardsAfter = prepared((db) =>
+  db
+    .select(rewardColumns)
+    .from(rewards)
+    .where(and(gt(rewards.id, param('after')), lte(rewards.archived, param('withArchived'))))
     .orderBy(rewards.id)
     .limit(PAGE_FETCH)
-    .all();
+    .prepare(),
+);
+
+export function loadReward(ctx: Context, id: string): RewardRow {
+  return found(rewardById(ctx.db).get({ id, freshFrom: freshFrom(ctx) }), 'reward');
+}
+
+export function listRewards(
+  ctx: Context,
+  { cursor }: Query<'GET /rewards'>,
+  { withArchived = false } = {},
+): Page<Reward> {
+  const rows = rewardsAfter(ctx.db).all({
+    after: readCursor(cursor, z.string()) ?? '',
+    withArchived: Number(withArchived),
+    freshFrom: freshFrom(ctx),
+  });
   return toPage(
     rows,
     ({ id }) => id,

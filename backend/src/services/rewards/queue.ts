@@ -1,52 +1,89 @@
-import type { Body, Query } from '@fitness/domain/schemas/api';
+import { DAY_MS, shiftInstant } from '@fitness/domain/rules/days';
+import { comparisonKey } from '@fitness/domain/rules/names';
+import type { Query } from '@fitness/domain/schemas/api';
 import type { Page } from '@fitness/domain/schemas/fields';
-import type { QueuedRequest } from '@fitness/domain/schemas/rewardAdmin';
-import type { Redemption } from '@fitness/domain/schemas/rewards';
-import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { z } from 'zod';
+import {
+  REQUEST_FLAGS,
+  type QueuedRequest,
+  type QueueView,
+  type RequestFlag,
+} from '@fitness/domain/schemas/queue';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { forbidden, found, invalid } from '../../core/errors.ts';
-import { PAGE_FETCH, readCursor, toPage } from '../../core/paging.ts';
-import { users } from '../../models/accounts.ts';
-import { redemptions, type RedemptionRow } from '../../models/redemptions.ts';
-import type { Context, MemberContext } from '../context.ts';
-import { sendTypedCode } from './codes.ts';
-import { endRequest } from './ending.ts';
+import { PAGE_FETCH, toPage } from '../../core/paging.ts';
+import { users, type UserRow } from '../../models/accounts.ts';
+import { redemptions } from '../../models/redemptions.ts';
+import type { Context } from '../context.ts';
+import { readAddress } from './addresses.ts';
+import { lacksCode } from './pool.ts';
+import { hasOpenReport, positionOfRequest, requestPaging } from './requests.ts';
 
-function loadRequest({ db }: Context, id: string): RedemptionRow {
-  return found(db.select().from(redemptions).where(eq(redemptions.id, id)).get(), 'request');
+const NEW_ACCOUNT_DAYS = 7;
+
+const shareOver = (coins: SQLiteColumn, share: number): SQL =>
+  sql`(${users.coinsEarned} > 0 and ${coins} >= ${share} * ${users.coinsEarned})`;
+
+function flagConditions(ctx: Context): Record<RequestFlag, SQL> {
+  return {
+    newAccount: gt(users.createdAt, shiftInstant(ctx.now, -NEW_ACCOUNT_DAYS * DAY_MS)),
+    manual: shareOver(users.coinsFromManual, 0.9),
+    late: shareOver(users.coinsFromLate, 0.5),
+    ownCommunity: shareOver(users.coinsFromOwn, 0.5),
+    paused: eq(users.redemptionsPaused, true),
+    noCode: lacksCode(ctx),
+  };
 }
 
-export function listQueue({ db }: Context, { cursor }: Query<'GET /admin/redemptions'>): Page<QueuedRequest> {
-  const after = readCursor(cursor, z.string()) ?? '';
-  const rows = db
-    .select({ ...getTableColumns(redemptions), memberName: users.displayName })
+function sharesOf({
+  coinsEarned,
+  coinsFromManual,
+  coinsFromLate,
+  coinsFromOwn,
+}: UserRow): QueuedRequest['shares'] {
+  if (coinsEarned === 0) return null;
+  return {
+    manual: coinsFromManual / coinsEarned,
+    late: coinsFromLate / coinsEarned,
+    ownCommunity: coinsFromOwn / coinsEarned,
+  };
+}
+
+export function listQueue(
+  ctx: Context,
+  { view, q, cursor }: Query<'GET /admin/redemptions'>,
+): Page<QueuedRequest> {
+  const flags = flagConditions(ctx);
+  const views: Record<QueueView, SQL | undefined> = {
+    pending: eq(redemptions.status, 'pending'),
+    flagged: and(eq(redemptions.status, 'pending'), or(...Object.values(flags))),
+    problems: hasOpenReport,
+    fulfilled: eq(redemptions.status, 'fulfilled'),
+    rejected: eq(redemptions.status, 'rejected'),
+  };
+  const { after, order } = requestPaging(
+    cursor,
+    view === 'fulfilled' || view === 'rejected' ? 'newest' : 'oldest',
+  );
+  const searched = sql`${users.nameKey} || ' ' || ${users.emailKey} || ' ' || comparison_key(${redemptions.title})`;
+  const rows = ctx.db
+    .select({ request: redemptions, member: users, raised: flags })
     .from(redemptions)
     .innerJoin(users, eq(users.id, redemptions.userId))
-    .where(and(eq(redemptions.status, 'pending'), gt(redemptions.id, after)))
-    .orderBy(redemptions.id)
+    .where(and(views[view], after, q ? sql`instr(${searched}, ${comparisonKey(q)}) > 0` : undefined))
+    .orderBy(...order)
     .limit(PAGE_FETCH)
     .all();
   return toPage(
     rows,
-    ({ id }) => id,
-    (row) => row,
+    ({ request }) => positionOfRequest(request),
+    ({ request, member, raised }) => ({
+      ...request,
+      memberName: member.displayName,
+      memberSince: member.createdAt,
+      shares: sharesOf(member),
+      flags: REQUEST_FLAGS.filter((flag) => raised[flag]),
+      address: readAddress(ctx, request),
+    }),
   );
-}
-
-export function fulfilRequest(
-  ctx: MemberContext,
-  id: string,
-  { code, note }: Body<'POST /admin/redemptions/:id/fulfil'>,
-): Redemption {
-  const request = loadRequest(ctx, id);
-  if (request.userId === ctx.userId) throw forbidden('Another operator must fulfil your own request.');
-  if (!code && !note) throw invalid({ field: 'code', message: 'Give a code or a tracking note' });
-  const fulfilled = endRequest(ctx, request, { status: 'fulfilled', note });
-  if (code) sendTypedCode(ctx, fulfilled, code);
-  return fulfilled;
-}
-
-export function rejectRequest(ctx: Context, id: string, reason: string): Redemption {
-  return endRequest(ctx, loadRequest(ctx, id), { status: 'rejected', reason });
 }

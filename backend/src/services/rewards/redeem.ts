@@ -1,28 +1,41 @@
-import { shiftInstant } from '@fitness/domain/rules/days';
-import {
-  obstacleTo,
-  REDEMPTION_WINDOW_MS,
-  WEEKLY_REDEMPTIONS,
-  type Obstacle,
-  type Redeemer,
-} from '@fitness/domain/rules/eligibility';
+import { obstacleTo, WEEKLY_REDEMPTIONS, type Obstacle } from '@fitness/domain/rules/eligibility';
 import type { Body } from '@fitness/domain/schemas/api';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { Problem } from '../../core/errors.ts';
 import { newId } from '../../core/ids.ts';
 import { isRepeat, requestHashOf } from '../../core/repeats.ts';
+import { param, prepared } from '../../db/prepared.ts';
+import { users } from '../../models/accounts.ts';
 import { redemptions, type RedemptionRow } from '../../models/redemptions.ts';
 import { loadUser } from '../accounts/users.ts';
 import { moveCoins } from '../coins/ledger.ts';
 import type { MemberContext } from '../context.ts';
 import { loadReward } from './catalog.ts';
+import { reserveCode } from './pool.ts';
+import { redeemerOf } from './standing.ts';
 import { shiftStock } from './stock.ts';
+
+const requestByClientId = prepared((db) =>
+  db
+    .select()
+    .from(redemptions)
+    .where(and(eq(redemptions.userId, param('userId')), eq(redemptions.clientId, param('clientId'))))
+    .prepare(),
+);
 
 function explain(obstacle: Obstacle): string {
   switch (obstacle.code) {
+    case 'archived':
+      return 'This reward is no longer offered.';
+    case 'paused':
+      return 'Redemptions are paused. Your coins are safe.';
+    case 'wrong_country':
+      return 'This reward is not available in your country.';
     case 'sold_out':
       return 'This reward is sold out.';
+    case 'level_too_low':
+      return `This reward needs level ${obstacle.level}.`;
     case 'weekly_limit':
       return `You can make ${WEEKLY_REDEMPTIONS} requests in 7 days.`;
     case 'insufficient_coins':
@@ -30,36 +43,29 @@ function explain(obstacle: Obstacle): string {
   }
 }
 
-function readRedeemer(ctx: MemberContext): Redeemer {
-  const recent = ctx.db
-    .select({ createdAt: redemptions.createdAt })
-    .from(redemptions)
-    .where(
-      and(
-        eq(redemptions.userId, ctx.userId),
-        gt(redemptions.createdAt, shiftInstant(ctx.now, -REDEMPTION_WINDOW_MS)),
-        ne(redemptions.status, 'rejected'),
-      ),
-    )
-    .orderBy(redemptions.createdAt)
-    .all();
-  return { coins: loadUser(ctx, ctx.userId).coins, recentRequests: recent.map(({ createdAt }) => createdAt) };
-}
-
-export function redeem(ctx: MemberContext, request: Body<'POST /redemptions'>): RedemptionRow {
-  const { db, now, userId } = ctx;
-  const earlier = db
-    .select()
-    .from(redemptions)
-    .where(and(eq(redemptions.userId, userId), eq(redemptions.clientId, request.clientId)))
-    .get();
+export function redeem(ctx: MemberContext, { address, ...order }: Body<'POST /redemptions'>): RedemptionRow {
+  const { db, now, userId, vault } = ctx;
+  // The stored hash outlives the address, so it must not allow a guess at it.
+  const request = { ...order, address: address && vault.fingerprint(address) };
+  const earlier = requestByClientId(db).get({ userId, clientId: order.clientId });
   if (isRepeat(earlier, request)) return earlier;
 
-  const reward = loadReward(ctx, request.rewardId);
-  const { title, kind, coinCost } = reward;
-  if (coinCost !== request.coinCost)
+  const reward = loadReward(ctx, order.rewardId);
+  const {
+    id: rewardId,
+    title,
+    kind,
+    category,
+    faceCents,
+    currency,
+    delivery,
+    instructions,
+    coinCost,
+  } = reward;
+  if (coinCost !== order.coinCost)
     throw new Problem(409, 'price_changed', `The price is now ${coinCost} coins.`, { coinCost });
-  const obstacle = obstacleTo(reward, readRedeemer(ctx));
+  const user = loadUser(ctx, userId);
+  const obstacle = obstacleTo(reward, redeemerOf(ctx, user));
   if (obstacle) throw new Problem(409, obstacle.code, explain(obstacle), obstacle);
 
   const redemption = db
@@ -67,18 +73,27 @@ export function redeem(ctx: MemberContext, request: Body<'POST /redemptions'>): 
     .values({
       id: newId(),
       userId,
-      rewardId: reward.id,
-      clientId: request.clientId,
+      rewardId,
+      clientId: order.clientId,
       requestHash: requestHashOf(request),
       title,
       kind,
+      category,
+      faceCents,
+      currency,
+      delivery,
+      instructions,
       coins: coinCost,
       status: 'pending',
+      sealedAddress: address && kind === 'item' ? vault.seal(address) : null,
       createdAt: now,
     })
     .returning()
     .get();
-  shiftStock(ctx, reward.id, -1);
+  if (delivery === 'pool') reserveCode(ctx, redemption);
+  else shiftStock(ctx, rewardId, -1);
   moveCoins(ctx, { userId, delta: -coinCost, reason: 'redemption', refId: redemption.id, title });
+  if (user.savingFor === rewardId)
+    db.update(users).set({ savingFor: null }).where(eq(users.id, userId)).run();
   return redemption;
 }

@@ -1,58 +1,68 @@
+import type { Instant } from '@fitness/domain/rules/days';
 import type { Query } from '@fitness/domain/schemas/api';
 import type { Page } from '@fitness/domain/schemas/fields';
 import type { Redemption, RevealedCode } from '@fitness/domain/schemas/rewards';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
-import { found } from '../../core/errors.ts';
-import { PAGE_FETCH, readCursor, toPage } from '../../core/paging.ts';
+import { PAGE_FETCH, toPage } from '../../core/paging.ts';
 import { redemptions, type RedemptionRow } from '../../models/redemptions.ts';
 import type { MemberContext } from '../context.ts';
 import { openSentCode } from './codes.ts';
-import { endRequest } from './ending.ts';
-
-function loadOwnRequest({ db, userId }: MemberContext, id: string): RedemptionRow {
-  return found(
-    db
-      .select()
-      .from(redemptions)
-      .where(and(eq(redemptions.id, id), eq(redemptions.userId, userId)))
-      .get(),
-    'request',
-  );
-}
+import { cancelRequest } from './ending.ts';
+import { loadRequest, positionOfRequest, requestPaging, requireStatus, updateRequest } from './requests.ts';
+import { recordAction } from './trail.ts';
 
 export function listOwnRequests(
   { db, userId }: MemberContext,
-  { cursor }: Query<'GET /redemptions'>,
+  { cursor, clientId }: Query<'GET /redemptions'>,
 ): Page<Redemption> {
-  const before = readCursor(cursor, z.tuple([z.string(), z.string()]));
+  const { after, order } = requestPaging(cursor, 'newest');
   const rows = db
     .select()
     .from(redemptions)
     .where(
-      and(
-        eq(redemptions.userId, userId),
-        before && sql`(${redemptions.createdAt}, ${redemptions.id}) < (${before[0]}, ${before[1]})`,
-      ),
+      and(eq(redemptions.userId, userId), after, clientId ? eq(redemptions.clientId, clientId) : undefined),
     )
-    .orderBy(desc(redemptions.createdAt), desc(redemptions.id))
+    .orderBy(...order)
     .limit(PAGE_FETCH)
     .all();
-  return toPage(
-    rows,
-    ({ createdAt, id }) => [createdAt, id],
-    (row) => row,
-  );
+  return toPage(rows, positionOfRequest, (row) => row);
 }
 
-export function cancelRequest(ctx: MemberContext, id: string): Redemption {
-  const request = loadOwnRequest(ctx, id);
-  return request.cancelled
-    ? request
-    : endRequest(ctx, request, { status: 'rejected', reason: 'Cancelled by the member', cancelled: true });
+/** A change made after the list was read keeps its badge. */
+export function markSeen({ db, userId }: MemberContext, through: Instant): void {
+  db.update(redemptions)
+    .set({ unseen: false })
+    .where(and(eq(redemptions.userId, userId), sql`unseen`, lte(redemptions.updatedAt, through)))
+    .run();
+}
+
+export function cancelOwnRequest(ctx: MemberContext, id: string): Redemption {
+  return cancelRequest(ctx, loadRequest(ctx, id, ctx.userId));
 }
 
 export function revealCode(ctx: MemberContext, id: string): RevealedCode {
-  return openSentCode(ctx, loadOwnRequest(ctx, id).id);
+  const request = loadRequest(ctx, id, ctx.userId);
+  recordAction(ctx, 'revealed', { subject: request.title });
+  return openSentCode(ctx, request);
+}
+
+function loadOwnFulfilled(ctx: MemberContext, id: string): RedemptionRow {
+  const request = loadRequest(ctx, id, ctx.userId);
+  requireStatus(request, 'fulfilled');
+  return request;
+}
+
+export function markUsed(ctx: MemberContext, id: string, used: boolean): Redemption {
+  const request = loadOwnFulfilled(ctx, id);
+  return updateRequest(ctx, request, { usedAt: used ? (request.usedAt ?? ctx.now) : null });
+}
+
+export function reportProblem(ctx: MemberContext, id: string, problem: string): Redemption {
+  return updateRequest(ctx, loadOwnFulfilled(ctx, id), {
+    problem,
+    reportedAt: ctx.now,
+    answer: null,
+    answeredAt: null,
+  });
 }

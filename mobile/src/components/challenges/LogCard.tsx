@@ -28,8 +28,8 @@ export function LogCard({ challenge, logs }: Props): ReactElement {
 
   async function submit(): Promise<void> {
     const { value, problem } = readTypedNumber(typed, { whole });
-    if (problem) return setError(t(`challenges.problems.${problem}`));
-    if (value <= 0 || value > max) return setError(t('challenges.problems.range', { max }));
+    if (problem) return setError(t(`common.numbers.${problem}`));
+    if (value <= 0 || value > max) return setError(t('common.numbers.range', { max }));
     // Cleared first, so that a double tap logs once.
     setTyped('');
     if (!(await actions.log(value))) setTyped(typed);

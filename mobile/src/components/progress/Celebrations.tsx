@@ -5,6 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useToday } from '../../hooks/progress/useToday';
 import { t } from '../../i18n';
 import { buzzSuccess } from '../../services/device/haptics';
+import { UnlockedRewards } from '../rewards/UnlockedRewards';
 import { Button } from '../ui/Button';
 import { IconDisc } from '../ui/IconDisc';
 import { Sheet } from '../ui/Sheet';
@@ -36,6 +37,7 @@ export function Celebrations({ level }: Props): ReactElement | null {
         <IconDisc icon={badge ? 'ribbon' : 'trophy'} accent="amber" size={120} />
       </Animated.View>
       <Text centred>{badge ? t('today.badge', { level: badge }) : t('today.levelUpHelp')}</Text>
+      <UnlockedRewards from={seenLevel} to={level} />
       <Button label={t('today.keepGoing')} onPress={() => setSeenLevel(level)} />
     </Sheet>
   );

@@ -1,77 +1,76 @@
+import { daysBetween, type Day } from '@fitness/domain/rules/days';
+import { EXPIRY_WARNING_DAYS } from '@fitness/domain/rules/giftCodes';
+import { hasOpenProblem } from '@fitness/domain/rules/timeline';
 import type { Redemption } from '@fitness/domain/schemas/rewards';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { useReveal } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
-import { formatInstant } from '../../i18n/dates';
-import { announce } from '../../services/toasts';
-import { colors, radius, space } from '../../theme/tokens';
-import { Button } from '../ui/Button';
+import { formatDay } from '../../i18n/dates';
+import { categoryLooks } from '../../theme/kinds';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
-import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { CodePanel } from './CodePanel';
+import { RedemptionActions } from './RedemptionActions';
+import { Timeline } from './Timeline';
 
-type Props = { redemption: Redemption };
+type Props = { redemption: Redemption; today: Day };
 
-const STATUS_LOOKS = {
+const STATE_LOOKS = {
   pending: { accent: 'amber', icon: 'time' },
   fulfilled: { accent: 'green', icon: 'checkmark' },
+  posted: { accent: 'green', icon: 'checkmark' },
+  reported: { accent: 'amber', icon: 'flag' },
+  used: { accent: 'grey', icon: 'checkmark-done' },
+  expired: { accent: 'grey', icon: 'time' },
   rejected: { accent: 'red', icon: 'close' },
+  cancelled: { accent: 'grey', icon: 'close' },
 } as const;
 
-export function RedemptionCard({ redemption }: Props): ReactElement {
-  const { id, title, status, note, reason, createdAt } = redemption;
-  const reveal = useReveal();
-  const code = reveal.data?.code;
+function stateOf(request: Redemption, today: Day): keyof typeof STATE_LOOKS {
+  if (request.status !== 'fulfilled') return request.cancelled ? 'cancelled' : request.status;
+  if (hasOpenProblem(request)) return 'reported';
+  if (request.usedAt) return 'used';
+  if (request.expiresOn && request.expiresOn < today) return 'expired';
+  return request.codesSent > 0 ? 'fulfilled' : 'posted';
+}
+
+export function RedemptionCard({ redemption, today }: Props): ReactElement {
+  const { id, title, status, expiresOn, codesSent, instructions } = redemption;
+  const state = stateOf(redemption, today);
   const coins = t('common.coins', { count: redemption.coins });
-  const hasCode = status === 'fulfilled' && (redemption.kind === 'gift_card' || note === null);
-  const copy = (text: string): Promise<void> =>
-    setStringAsync(text).then((copied) => void (copied && announce('success', t('rewards.copied'))));
+  const notes = {
+    pending: t('wallet.held', { coins }),
+    fulfilled: coins,
+    rejected: t('wallet.refunded', { coins }),
+  };
+  const messages = [
+    state === 'rejected' && redemption.reason,
+    redemption.note,
+    redemption.answer,
+    state === 'fulfilled' && instructions,
+  ];
+  const daysLeft = expiresOn ? daysBetween(today, expiresOn) : Infinity;
   return (
     <Card>
-      <Headline
-        icon="gift"
-        accent="indigo"
-        title={title}
-        note={
-          status === 'rejected' ? t('rewards.refunded', { coins }) : `${coins} · ${formatInstant(createdAt)}`
-        }
-      >
-        <Pill {...STATUS_LOOKS[status]} label={t(`rewards.status.${status}`)} />
+      <Headline {...categoryLooks[redemption.category]} title={title} note={notes[status]}>
+        <Pill {...STATE_LOOKS[state]} label={t(`wallet.status.${state}`)} />
       </Headline>
-      {(reason ?? note) && <Text variant="note">{reason ?? note}</Text>}
-      {reveal.error && <Notice text={reveal.error.message} />}
-      {hasCode && !code && (
-        <Button
-          look="soft"
-          label={t('rewards.showCode')}
-          busy={reveal.isPending}
-          onPress={() => reveal.mutate({ params: { id } })}
-        />
+      <Timeline redemption={redemption} />
+      {messages.map((message, index) => (message ? <Text key={index}>{message}</Text> : null))}
+      {expiresOn && (
+        <Text variant="note">
+          {t('wallet.validThrough', { date: formatDay(expiresOn, { dateStyle: 'long' }) })}
+        </Text>
       )}
-      {code && (
-        <Row spread style={styles.code}>
-          <Text variant="title" selectable>
-            {code}
-          </Text>
-          <IconButton
-            icon="copy-outline"
-            label={t('rewards.copy')}
-            ground={colors.inset}
-            onPress={() => copy(code)}
-          />
-        </Row>
+      {state === 'fulfilled' && daysLeft <= EXPIRY_WARNING_DAYS && (
+        <Notice accent="amber" icon="time" text={t('wallet.expiresSoon', { count: daysLeft })} />
       )}
+      {state === 'reported' && <Notice accent="amber" icon="flag" text={t('wallet.reportOpen')} />}
+      {codesSent > 0 && <CodePanel key={codesSent} id={id} />}
+      <RedemptionActions key={status} redemption={redemption} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { backgroundColor: colors.inset, borderRadius: radius.button, paddingLeft: space.md },
-});

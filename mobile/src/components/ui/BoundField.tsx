@@ -3,7 +3,10 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 
 import { Field, type FieldProps } from './Field';
 
-type Props<Values extends FieldValues> = FieldProps & { control: Control<Values>; name: FieldPath<Values> };
+type Props<Values extends FieldValues> = FieldProps & {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+};
 
 export function BoundField<Values extends FieldValues>({
   control,

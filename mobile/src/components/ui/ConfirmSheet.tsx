@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { t } from '../../i18n';
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { Failure } from './Failure';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
-import { t } from '../../i18n';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -18,7 +18,7 @@ export function ConfirmSheet({ title, action, onConfirm, onClose, status, childr
   return (
     <Sheet title={title} onClose={onClose}>
       {children}
-      {status?.error && <Notice text={status.error.message} />}
+      {status && <Failure of={status} />}
       <Row>
         <Button grow look="soft" label={t('common.notNow')} onPress={onClose} />
         <Button grow label={action} busy={status?.isPending} onPress={onConfirm} />

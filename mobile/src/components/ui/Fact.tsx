@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Row } from './Row';
 import { Text } from './Text';
@@ -8,8 +9,17 @@ type Props = { label: string; value: string };
 export function Fact({ label, value }: Props): ReactElement {
   return (
     <Row spread>
-      <Text variant="note">{label}</Text>
-      <Text variant="label">{value}</Text>
+      <Text variant="note" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="label" style={styles.value}>
+        {value}
+      </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 0, maxWidth: '60%' },
+  value: { textAlign: 'right' },
+});

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { Text } from './Text';
 import { colors, radius, space } from '../../theme/tokens';
+import { Text } from './Text';
 
 export type FieldProps = Omit<TextInputProps, 'label' | 'error'> & {
   label: string;
@@ -22,7 +22,7 @@ export function Field({ label, error, hideLabel, ...rest }: FieldProps): ReactEl
         error={Boolean(error)}
         outlineColor={colors.fieldLine}
         outlineStyle={styles.outline}
-        style={styles.input}
+        style={[styles.input, rest.multiline && styles.tall]}
         {...rest}
       />
       {error && (
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
   field: { gap: space.sm },
   outline: { borderRadius: radius.card },
   input: { backgroundColor: colors.card, height: 48 },
+  tall: { height: 104, paddingVertical: space.sm },
 });

@@ -3,14 +3,23 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice } from './Notice';
-import { Unloaded } from './Unloaded';
-import type { Pages } from '../../hooks/useApi';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { space } from '../../theme/tokens';
+import { Failure } from './Failure';
+import { Unloaded } from './Unloaded';
+
+/** A query's result, paged or whole. */
+export interface ListSource<Item> {
+  data: Item[] | undefined;
+  error: Error | null;
+  isPaused: boolean;
+  refetch: (options?: { cancelRefetch: boolean }) => unknown;
+  hasNextPage?: boolean;
+  fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
+}
 
 type Props<Item> = PropsWithChildren<{
-  pages: Pages<Item>;
+  pages: ListSource<Item>;
   render: (item: Item) => ReactElement;
   blank: ReactElement;
 }>;
@@ -37,11 +46,11 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
-          {pages.data && pages.error && <Notice text={pages.error.message} />}
+          {pages.data && <Failure of={pages} />}
         </View>
       }
       ListEmptyComponent={pages.data ? blank : <Unloaded query={pages} />}
-      onEndReached={() => void (pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false }))}
+      onEndReached={() => void (pages.hasNextPage && pages.fetchNextPage?.({ cancelRefetch: false }))}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottom }}

@@ -1,27 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { colors, radius, space } from '../../theme/tokens';
 import { Card } from './Card';
 import { Chip } from './Chip';
-import { colors, radius, space } from '../../theme/tokens';
 
 type Props<Value> = {
-  options: { value: Value; label: string }[];
+  values: readonly Value[];
   value: Value;
+  labelOf: (value: Value) => string;
   onChange: (value: Value) => void;
 };
 
-export function Segments<Value extends string>({ options, value, onChange }: Props<Value>): ReactElement {
+export function Segments<Value extends string>({
+  values,
+  value,
+  labelOf,
+  onChange,
+}: Props<Value>): ReactElement {
   return (
     <Card role="radiogroup" style={styles.track}>
-      {options.map((option) => (
+      {values.map((option) => (
         <Chip
-          key={option.value}
+          key={option}
           role="radio"
-          label={option.label}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value !== value && styles.idle]}
+          label={labelOf(option)}
+          chosen={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option !== value && styles.idle]}
         />
       ))}
     </Card>
@@ -30,6 +36,6 @@ export function Segments<Value extends string>({ options, value, onChange }: Pro
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: space.xs, gap: 0 },
-  segment: { flex: 1, borderRadius: radius.button },
+  segment: { flex: 1, maxWidth: '100%', borderRadius: radius.button, paddingHorizontal: space.xs },
   idle: { backgroundColor: colors.card },
 });

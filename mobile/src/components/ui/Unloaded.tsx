@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { t } from '../../i18n';
 import { Blank } from './Blank';
 import { Button } from './Button';
-import { t } from '../../i18n';
-import { colors, space } from '../../theme/tokens';
+import { Spinner } from './Spinner';
 
 type Props = { query: { error: Error | null; isPaused: boolean; refetch: () => unknown } };
 
@@ -12,20 +11,10 @@ type Props = { query: { error: Error | null; isPaused: boolean; refetch: () => u
 export function Unloaded({ query }: Props): ReactElement {
   if (query.isPaused)
     return <Blank icon="cloud-offline-outline" title={t('common.offline')} help={t('common.offlineHelp')} />;
-  if (!query.error)
-    return (
-      <ActivityIndicator
-        size="large"
-        color={colors.brand}
-        aria-label={t('common.loading')}
-        style={styles.spinner}
-      />
-    );
+  if (!query.error) return <Spinner />;
   return (
     <Blank icon="warning-outline" title={t('common.failed')} help={query.error.message}>
       <Button label={t('common.retry')} onPress={() => query.refetch()} />
     </Blank>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { padding: space.xxl } });

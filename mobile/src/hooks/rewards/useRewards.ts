@@ -1,61 +1,58 @@
-import { shiftInstant, type Instant } from '@fitness/domain/rules/days';
-import { REDEMPTION_WINDOW_MS } from '@fitness/domain/rules/eligibility';
-import type { Route } from '@fitness/domain/schemas/api';
-import type { QueuedRequest } from '@fitness/domain/schemas/rewardAdmin';
-import type { Redemption, Reward } from '@fitness/domain/schemas/rewards';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { MINUTE_MS } from '@fitness/domain/rules/days';
+import type { Answer, Route } from '@fitness/domain/schemas/api';
+import type { LedgerReason, LedgerRow } from '@fitness/domain/schemas/coins';
+import type { Redemption, Reward, Standing } from '@fitness/domain/schemas/rewards';
+import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { isRefusal } from '../../services/failure';
-import { useAccount } from '../accounts/useAccount';
-import { useAction, usePages, type Action, type Pages } from '../useApi';
+import { useAction, useAnswer, usePages, useWholeList, type Action, type Pages } from '../useApi';
 
-const SHOWING_REQUESTS: Route[] = ['GET /me', 'GET /rewards', 'GET /redemptions', 'GET /admin/redemptions'];
+export const SHOWING_REQUESTS: Route[] = [
+  'GET /me',
+  'GET /me/standing',
+  'GET /rewards',
+  'GET /redemptions',
+  'GET /me/ledger',
+  'GET /me/ledger/months',
+];
 
-export const useCatalog = (): Pages<Reward> => usePages('GET /rewards');
-export const useRedemptions = (): Pages<Redemption> => usePages('GET /redemptions');
+export const useCatalog = (): UseQueryResult<Reward[]> => useWholeList('GET /rewards');
+export const useStanding = (): UseQueryResult<Standing> => useAnswer('GET /me/standing');
+export const useLedger = (reason: LedgerReason | undefined): Pages<LedgerRow> =>
+  usePages('GET /me/ledger', { query: { reason } });
+export const useCoinMonths = (): UseQueryResult<Answer<'GET /me/ledger/months'>> =>
+  useAnswer('GET /me/ledger/months');
 export const useReveal = (): Action<'POST /redemptions/:id/reveal'> =>
   useAction('POST /redemptions/:id/reveal', []);
-export const useAdminQueue = (): Pages<QueuedRequest> => usePages('GET /admin/redemptions');
-export const useFulfil = (): Action<'POST /admin/redemptions/:id/fulfil'> =>
-  useAction('POST /admin/redemptions/:id/fulfil', SHOWING_REQUESTS);
-export const useReject = (): Action<'POST /admin/redemptions/:id/reject'> =>
-  useAction('POST /admin/redemptions/:id/reject', SHOWING_REQUESTS);
+export const useCancel = (): Action<'POST /redemptions/:id/cancel'> =>
+  useAction('POST /redemptions/:id/cancel', SHOWING_REQUESTS);
+export const useMarkUsed = (): Action<'PUT /redemptions/:id/used'> =>
+  useAction('PUT /redemptions/:id/used', ['GET /redemptions']);
+export const useReportProblem = (): Action<'POST /redemptions/:id/report'> =>
+  useAction('POST /redemptions/:id/report', ['GET /redemptions']);
 
-/** The requests that count towards the weekly limit, oldest first. */
-export function useRecentRequests(): Instant[] {
-  const since = shiftInstant(new Date().toISOString(), -REDEMPTION_WINDOW_MS);
-  const { data = [] } = useRedemptions();
-  return data
-    .filter(({ status, createdAt }) => status !== 'rejected' && createdAt > since)
-    .map(({ createdAt }) => createdAt)
-    .reverse();
+/** Showing the wallet clears the badge for the changes that it shows. */
+export function useWallet(): Pages<Redemption> {
+  const requests = usePages('GET /redemptions');
+  const { mutate } = useAction('POST /redemptions/seen', ['GET /me/standing']);
+  const isFocused = useIsFocused();
+  const through = requests.data
+    ?.flatMap(({ unseen, updatedAt }) => (unseen && updatedAt ? [updatedAt] : []))
+    .sort()
+    .at(-1);
+  useEffect(() => {
+    if (through && isFocused) mutate({ body: { through } });
+  }, [through, isFocused, mutate]);
+  return requests;
 }
 
-/** The request's id is kept until the server has answered, so a second tap after a lost reply or a restart can't charge twice. */
-export function useRedeem(): UseMutationResult<void, Error, Reward> {
-  const { userId } = useAccount();
-  const { data: history = [] } = useRedemptions();
-  // A request that had ended before this confirmation opened is not the one being retried.
-  const [ended] = useState(() =>
-    history.filter(({ status }) => status !== 'pending').map(({ clientId }) => clientId),
-  );
-  const { mutateAsync } = useAction('POST /redemptions', SHOWING_REQUESTS);
-  return useMutation({
-    async mutationFn({ id: rewardId, coinCost }) {
-      const key = `redeeming:${userId}:${rewardId}`;
-      const unanswered = await AsyncStorage.getItem(key);
-      const clientId = unanswered && !ended.includes(unanswered) ? unanswered : randomUUID();
-      await AsyncStorage.setItem(key, clientId);
-      try {
-        await mutateAsync({ body: { clientId, rewardId, coinCost } });
-      } catch (error) {
-        if (isRefusal(error)) await AsyncStorage.removeItem(key);
-        throw error;
-      }
-      await AsyncStorage.removeItem(key);
-    },
-  });
+/** How many requests have changed. There is no push service, so it asks each minute. */
+export function useWalletBadge(): number {
+  const { data, refetch } = useStanding();
+  useEffect(() => {
+    const timer = setInterval(() => void refetch(), MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [refetch]);
+  return data?.unseenRequests ?? 0;
 }

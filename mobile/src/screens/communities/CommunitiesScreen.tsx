@@ -1,15 +1,16 @@
 import type { Community } from '@fitness/domain/schemas/communities';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { CommunityCard } from '../../components/communities/CommunityCard';
 import { SampleNotice } from '../../components/shell/SampleNotice';
 import { Blank } from '../../components/ui/Blank';
-import { Field } from '../../components/ui/Field';
 import { PagedList } from '../../components/ui/PagedList';
+import { SearchField } from '../../components/ui/SearchField';
 import { Text } from '../../components/ui/Text';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { useCommunities } from '../../hooks/communities/useCommunities';
+import { useDebounced } from '../../hooks/useDebounced';
 import { t } from '../../i18n';
 
 const SUGGESTIONS = 3;
@@ -17,7 +18,7 @@ const SUGGESTIONS = 3;
 export function CommunitiesScreen(): ReactElement {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
-  const q = useDeferredValue(search.trim());
+  const q = useDebounced(search);
   const communities = useCommunities(q);
   const interests = useProfile().data?.interests ?? [];
   const suits = ({ kinds, membership }: Community): boolean =>
@@ -36,15 +37,7 @@ export function CommunitiesScreen(): ReactElement {
       render={card}
       blank={<Blank icon="search-outline" title={t('communities.none')} help={t('communities.noneHelp')} />}
     >
-      <Field
-        hideLabel
-        label={t('communities.search')}
-        placeholder={t('communities.search')}
-        inputMode="search"
-        maxLength={200}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchField label={t('communities.search')} value={search} onChange={setSearch} />
       <SampleNotice />
       {suggested.length > 0 && (
         <>

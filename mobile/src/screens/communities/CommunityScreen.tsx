@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CommunityControls } from '../../components/admin/CommunityControls';
 import { ChallengeCard } from '../../components/challenges/ChallengeCard';
 import { CommunityCard } from '../../components/communities/CommunityCard';
 import { MembershipButton } from '../../components/communities/MembershipButton';
@@ -8,6 +9,7 @@ import { Blank } from '../../components/ui/Blank';
 import { PagedList } from '../../components/ui/PagedList';
 import { Text } from '../../components/ui/Text';
 import { Unloaded } from '../../components/ui/Unloaded';
+import { useProfile } from '../../hooks/accounts/useProfile';
 import { useCommunity, useCommunityChallenges } from '../../hooks/communities/useCommunities';
 import { useToday } from '../../hooks/progress/useToday';
 import { t } from '../../i18n';
@@ -19,6 +21,7 @@ export function CommunityScreen({ route }: Props): ReactElement {
   const community = useCommunity(id);
   const challenges = useCommunityChallenges(id);
   const { today } = useToday();
+  const role = useProfile().data?.role;
   if (!community.data) return <Unloaded query={community} />;
 
   const isMember = community.data.membership === 'active';
@@ -42,6 +45,7 @@ export function CommunityScreen({ route }: Props): ReactElement {
       <CommunityCard community={community.data}>
         <MembershipButton community={community.data} addedTitles={added.map(({ title }) => title)} />
       </CommunityCard>
+      {role === 'admin' && <CommunityControls community={community.data} />}
       <Text variant="heading">{t('communities.challenges')}</Text>
       {!isMember && <Text variant="note">{t('communities.joinFirst')}</Text>}
     </PagedList>

@@ -6,9 +6,11 @@ import { DayCard } from '../../components/progress/DayCard';
 import { GoalCard } from '../../components/progress/GoalCard';
 import { PlusMenu } from '../../components/progress/PlusMenu';
 import { SyncNotice } from '../../components/progress/SyncNotice';
+import { SavingGoal } from '../../components/rewards/SavingGoal';
 import { SampleNotice } from '../../components/shell/SampleNotice';
 import { Blank } from '../../components/ui/Blank';
 import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
 import { FigureCard } from '../../components/ui/FigureCard';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
@@ -17,6 +19,7 @@ import { Text } from '../../components/ui/Text';
 import { Unloaded } from '../../components/ui/Unloaded';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { useToday } from '../../hooks/progress/useToday';
+import { useStanding } from '../../hooks/rewards/useRewards';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 
@@ -26,6 +29,7 @@ export function TodayScreen(): ReactElement {
   const profile = useProfile();
   useRefreshOnFocus(query.refetch);
   useRefreshOnFocus(profile.refetch);
+  const standing = useStanding().data;
   const user = profile.data;
   if (!today || !user) return <Unloaded query={today ? profile : query} />;
 
@@ -44,6 +48,11 @@ export function TodayScreen(): ReactElement {
           <FigureCard icon="flash" accent="indigo" value={user.xp} caption={t('today.xp')} />
           <FigureCard icon="wallet" accent="amber" value={user.coins} caption={t('today.coins')} />
         </Row>
+        {standing?.savingFor && (
+          <Card>
+            <SavingGoal reward={standing.savingFor} standing={{ ...standing, coins: user.coins }} />
+          </Card>
+        )}
         {today.challenges.length + today.inactive.length === 0 && (
           <Blank icon="people-outline" title={t('today.empty')} help={t('today.emptyHelp')}>
             <Button label={t('today.browse')} onPress={browse} />

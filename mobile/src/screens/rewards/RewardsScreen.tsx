@@ -1,113 +1,49 @@
-import { WEEKLY_REDEMPTIONS } from '@fitness/domain/rules/eligibility';
-import type { Reward } from '@fitness/domain/schemas/rewards';
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
-import { RedeemSheet } from '../../components/rewards/RedeemSheet';
-import { RedemptionCard } from '../../components/rewards/RedemptionCard';
-import { RewardCard } from '../../components/rewards/RewardCard';
-import { SampleNotice } from '../../components/shell/SampleNotice';
-import { Blank } from '../../components/ui/Blank';
-import { Card } from '../../components/ui/Card';
-import { Headline } from '../../components/ui/Headline';
-import { Notice } from '../../components/ui/Notice';
-import { PagedList } from '../../components/ui/PagedList';
-import { Pill } from '../../components/ui/Pill';
+import { StatementList } from '../../components/coins/StatementList';
+import { CatalogList } from '../../components/rewards/CatalogList';
+import { WalletList } from '../../components/rewards/WalletList';
+import { OfflineNotice } from '../../components/ui/OfflineNotice';
 import { Segments } from '../../components/ui/Segments';
 import { Unloaded } from '../../components/ui/Unloaded';
-import { useProfile } from '../../hooks/accounts/useProfile';
-import { useCatalog, useRecentRequests, useRedemptions } from '../../hooks/rewards/useRewards';
-import { useOnline } from '../../hooks/useApi';
+import { useSettledAttempts } from '../../hooks/rewards/useRedeem';
+import { useStanding } from '../../hooks/rewards/useRewards';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 
-const VIEWS = ['catalog', 'history'] as const;
+const VIEWS = ['catalog', 'wallet', 'coins'] as const;
+export type RewardsView = (typeof VIEWS)[number];
 
-export function RewardsScreen(): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]>('catalog');
-  const [chosen, setChosen] = useState<Reward>();
-  const profile = useProfile();
-  const catalog = useCatalog();
-  const redemptions = useRedemptions();
-  const recentRequests = useRecentRequests();
-  const online = useOnline();
-  useRefreshOnFocus(profile.refetch);
-  if (!profile.data) return <Unloaded query={profile} />;
+type Props = { route: { params?: { view?: RewardsView } } };
 
-  const { coins } = profile.data;
+export function RewardsScreen({ route }: Props): ReactElement {
+  const navigation = useNavigation();
+  const standing = useStanding();
+  useRefreshOnFocus(standing.refetch);
+  useRefreshOnFocus(useSettledAttempts().refetch);
+  if (!standing.data) return <Unloaded query={standing} />;
+
+  const { unseenRequests } = standing.data;
+  const view = route.params?.view ?? 'catalog';
   const header = (
     <>
       <Segments
+        values={VIEWS}
         value={view}
-        options={VIEWS.map((value) => ({ value, label: t(`rewards.${value}`) }))}
+        labelOf={(value) =>
+          t(`rewards.views.${value}`) +
+          (value === 'wallet' && unseenRequests > 0 ? ` (${unseenRequests})` : '')
+        }
         onChange={(value) => {
-          setView(value);
-          void profile.refetch();
+          navigation.navigate('Tabs', { screen: 'Rewards', params: { view: value } });
+          void standing.refetch();
         }}
       />
-      {!online && <Notice accent="grey" icon="cloud-offline" text={t('common.offline')} />}
-      <Card testID="balance">
-        <Headline
-          figure
-          icon="wallet"
-          accent="amber"
-          title={coins.toLocaleString()}
-          note={t('rewards.balance')}
-        >
-          {redemptions.data && (
-            <Pill
-              accent="indigo"
-              label={t('rewards.left', {
-                count: WEEKLY_REDEMPTIONS - recentRequests.length,
-                max: WEEKLY_REDEMPTIONS,
-              })}
-            />
-          )}
-        </Headline>
-      </Card>
-      <SampleNotice />
+      <OfflineNotice />
     </>
   );
-
-  if (view === 'history') {
-    return (
-      <PagedList
-        key={view}
-        pages={redemptions}
-        render={(redemption) => <RedemptionCard redemption={redemption} />}
-        blank={
-          <Blank icon="receipt-outline" title={t('rewards.noHistory')} help={t('rewards.noHistoryHelp')} />
-        }
-      >
-        {header}
-      </PagedList>
-    );
-  }
-  return (
-    <>
-      <PagedList
-        pages={catalog}
-        render={(reward) => (
-          <RewardCard
-            reward={reward}
-            redeemer={{ coins, recentRequests }}
-            onRedeem={() => setChosen(reward)}
-          />
-        )}
-        blank={<Blank icon="gift-outline" title={t('rewards.none')} help={t('rewards.noneHelp')} />}
-      >
-        {header}
-      </PagedList>
-      {chosen && (
-        <RedeemSheet
-          reward={chosen}
-          coins={coins}
-          onClose={() => setChosen(undefined)}
-          onRedeemed={() => {
-            setChosen(undefined);
-            setView('history');
-          }}
-        />
-      )}
-    </>
-  );
+  if (view === 'wallet') return <WalletList>{header}</WalletList>;
+  if (view === 'coins') return <StatementList>{header}</StatementList>;
+  return <CatalogList standing={standing.data}>{header}</CatalogList>;
 }

@@ -11,3 +11,15 @@ export interface Host {
   watchConnection(report: (online: boolean) => void): () => void;
   keepAppForOffline(): void;
 }
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+export interface Files {
+  read(uri: string): Promise<Uint8Array>;
+  /** Offers a file to keep: a download in a browser, the share sheet on a phone. */
+  offer(name: string, bytes: Uint8Array, type: string): Promise<void>;
+}

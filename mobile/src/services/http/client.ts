@@ -24,9 +24,20 @@ http.interceptors.response.use(undefined, (error: unknown) => {
     : new RequestFailure(t('common.unreachable'));
 });
 
+// Files take longer to send, and to import.
+const FILE_TIMEOUT_MS = 120_000;
+
 async function transmit<Result>(route: Route, parts: RequestParts, token?: string): Promise<Result> {
   const headers = token ? { authorization: `Bearer ${token}` } : {};
-  return (await http.request<Result>({ ...locate(route, parts), data: parts.body, headers })).data;
+  const content =
+    parts.body instanceof Uint8Array
+      ? {
+          data: parts.body.slice().buffer,
+          timeout: FILE_TIMEOUT_MS,
+          headers: { ...headers, 'content-type': 'application/octet-stream' },
+        }
+      : { data: parts.body, headers };
+  return (await http.request<Result>({ ...locate(route, parts), ...content })).data;
 }
 
 const isSignedOut = (error: unknown): boolean =>

@@ -1,0 +1,41 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+import { expect, test } from 'vitest';
+
+import { Member } from './support/caller.ts';
+import { scratchFolder } from './support/folders.ts';
+import { testWorld } from './support/testWorld.ts';
+import { PASSWORD } from './support/world.ts';
+
+test('a database of release 0.1.0 opens whole', async () => {
+  const DATA_DIR = scratchFolder();
+  const dump = readFileSync('backend/test/fixtures/release-0.1.0.sql', 'utf8');
+  writeFileSync(join(DATA_DIR, 'secret.key'), /key: (\w+)/.exec(dump)![1]!);
+  new Database(join(DATA_DIR, 'app.sqlite')).exec(`pragma foreign_keys = off; ${dump}`).close();
+
+  const world = await testWorld({ env: { DATA_DIR }, start: '2027-03-10T13:00:00.000Z' });
+  const signIn = async (email: string) => {
+    const { accessToken, userId } = await world.visitor.call('POST /auth/sign-in', {
+      body: { email, password: PASSWORD },
+    });
+    return new Member(world.app, () => accessToken, userId, email);
+  };
+  const [member, operator] = [await signIn('person1@example.com'), await signIn('person3@example.com')];
+
+  expect(await member.me()).toMatchObject({ coins: 10, xp: 20, streakCurrent: 1 });
+  expect((await member.today()).challenges).toMatchObject([{ value: 20, completed: true }]);
+  expect((await member.call('GET /challenges', { query: { q: 'twenty' } })).items).toHaveLength(1);
+  const [pending, sent] = (await member.call('GET /redemptions')).items;
+  expect([pending, sent]).toMatchObject([
+    { status: 'pending', codesSent: 0 },
+    { status: 'fulfilled', codesSent: 1 },
+  ]);
+  expect(await member.reveal(sent!)).toMatchObject({ code: 'Test-Old-1' });
+  await expect(operator.fulfil(pending!, { code: 'TEST OLD 1' })).rejects.toThrow('duplicate_code');
+
+  const [reward] = (await member.call('GET /rewards')).items;
+  expect(reward).toMatchObject({ stock: 8 });
+  expect(await member.redeem(reward!, { clientId: 'second' })).toEqual(pending);
+});

@@ -1,0 +1,66 @@
+import { typedCode, type QueuedRequest } from '@fitness/domain/schemas/queue';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { orBlank } from '../../hooks/formFields';
+import { useDecision } from '../../hooks/rewards/useOperator';
+import { t } from '../../i18n';
+import { BoundField } from '../ui/BoundField';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Text } from '../ui/Text';
+
+type Props = { request: QueuedRequest; onClose: () => void };
+
+const { code, pin, link, expiresOn, note } = typedCode.shape;
+const FORM = z.object({
+  code: orBlank(code.unwrap(), undefined),
+  pin: orBlank(pin.unwrap(), undefined),
+  link: orBlank(link.unwrap(), undefined),
+  expiresOn: orBlank(expiresOn.unwrap(), undefined),
+  note: orBlank(note.unwrap(), undefined),
+});
+const EMPTY = { code: '', pin: '', link: '', expiresOn: '', note: '' };
+
+/** Fulfils a pending request by hand, or replaces a sent code. */
+export function CodeSheet({
+  request: { id, title, kind, status, delivery, codesSent },
+  onClose,
+}: Props): ReactElement {
+  const fulfil = useDecision('POST /admin/redemptions/:id/fulfil');
+  const replace = useDecision('POST /admin/redemptions/:id/replace');
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(FORM), defaultValues: EMPTY });
+  const isPending = status === 'pending';
+  const fields =
+    kind === 'item' && isPending
+      ? (['note'] as const)
+      : (['code', 'pin', 'link', 'expiresOn', 'note'] as const);
+  const submit = handleSubmit((body) =>
+    isPending
+      ? fulfil.mutate({ params: { id }, body }, { onSuccess: onClose })
+      : replace.mutate({ params: { id }, body: { ...body, codesSent } }, { onSuccess: onClose }),
+  );
+  return (
+    <ConfirmSheet
+      title={title}
+      action={t('admin.queue.send')}
+      status={isPending ? fulfil : replace}
+      onConfirm={() => submit()}
+      onClose={onClose}
+    >
+      {delivery === 'pool' && <Text variant="note">{t('admin.queue.fromPool')}</Text>}
+      {fields.map((name) => (
+        <BoundField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`admin.queue.${name}`)}
+          autoCorrect={false}
+          autoCapitalize="none"
+          autoComplete="off"
+        />
+      ))}
+    </ConfirmSheet>
+  );
+}

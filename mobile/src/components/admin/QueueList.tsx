@@ -1,0 +1,77 @@
+import { toggled } from '@fitness/domain/rules/lists';
+import { MAX_BULK, QUEUE_VIEWS, type QueueView } from '@fitness/domain/schemas/queue';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+
+import { useFigures, useQueue } from '../../hooks/rewards/useOperator';
+import { useDebounced } from '../../hooks/useDebounced';
+import { t } from '../../i18n';
+import { Blank } from '../ui/Blank';
+import { ChipRow } from '../ui/ChipRow';
+import { Choices } from '../ui/Choices';
+import { FigureCard } from '../ui/FigureCard';
+import { PagedList } from '../ui/PagedList';
+import { Row } from '../ui/Row';
+import { SearchField } from '../ui/SearchField';
+import { BulkDock } from './BulkDock';
+import { RequestCard } from './RequestCard';
+
+export function QueueList({ children }: PropsWithChildren): ReactElement {
+  const [view, setView] = useState<QueueView>('pending');
+  const [search, setSearch] = useState('');
+  const [ticked, setTicked] = useState<string[]>([]);
+  const queue = useQueue(view, useDebounced(search));
+  const figures = useFigures().data;
+  // Only what is on show can be acted on.
+  const selected = queue.data?.filter(({ id, status }) => status === 'pending' && ticked.includes(id)) ?? [];
+  const labelOf = (value: QueueView): string =>
+    t(`admin.queue.views.${value}`) +
+    (value === 'problems' && figures?.problems ? ` (${figures.problems})` : '');
+  return (
+    <>
+      <PagedList
+        pages={queue}
+        render={(request) => (
+          <RequestCard
+            request={request}
+            selected={ticked.includes(request.id)}
+            onSelect={() => setTicked(toggled(ticked, request.id).slice(0, MAX_BULK))}
+          />
+        )}
+        blank={
+          view === 'pending' && search === '' ? (
+            <Blank
+              icon="checkmark-done-outline"
+              title={t('admin.queue.empty')}
+              help={t('admin.queue.emptyHelp')}
+            />
+          ) : (
+            <Blank icon="search-outline" title={t('admin.queue.noMatch')} />
+          )
+        }
+      >
+        {children}
+        {figures && (
+          <Row>
+            <FigureCard
+              icon="time"
+              accent="amber"
+              value={figures.pending}
+              caption={t('admin.control.pending')}
+            />
+            <FigureCard
+              icon="alert-circle"
+              accent="red"
+              value={figures.lowStock.length}
+              caption={t('admin.control.lowStock')}
+            />
+          </Row>
+        )}
+        <SearchField label={t('admin.queue.search')} value={search} onChange={setSearch} />
+        <ChipRow>
+          <Choices values={QUEUE_VIEWS} value={view} labelOf={labelOf} onChange={setView} />
+        </ChipRow>
+      </PagedList>
+      <BulkDock selected={selected} onDone={() => setTicked([])} />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { hasOpenProblem } from '@fitness/domain/rules/timeline';
+import type { QueuedRequest } from '@fitness/domain/schemas/queue';
+import { useState, type ReactElement } from 'react';
+
+import { useDecision } from '../../hooks/rewards/useOperator';
+import { t } from '../../i18n';
+import { announce } from '../../services/toasts';
+import { Button } from '../ui/Button';
+import { Failure } from '../ui/Failure';
+import { IconButton } from '../ui/IconButton';
+import { PromptSheet } from '../ui/PromptSheet';
+import { Row } from '../ui/Row';
+import { CodeSheet } from './CodeSheet';
+
+type Props = { request: QueuedRequest };
+
+export function RequestActions({ request }: Props): ReactElement | null {
+  const [sheet, setSheet] = useState<'code' | 'reject' | 'answer'>();
+  const fulfil = useDecision('POST /admin/redemptions/:id/fulfil');
+  const reject = useDecision('POST /admin/redemptions/:id/reject');
+  const answer = useDecision('POST /admin/redemptions/:id/answer');
+  const { id, title, status } = request;
+  const params = { id };
+  const onClose = (): void => setSheet(undefined);
+  const fromPool = status === 'pending' && request.delivery === 'pool' && !request.flags.includes('noCode');
+  const sendPooled = (): void =>
+    fulfil.mutate(
+      { params, body: {} },
+      { onSuccess: () => announce('success', t('admin.queue.sent', { title })) },
+    );
+
+  if (status === 'rejected') return null;
+  return (
+    <>
+      <Failure of={fulfil} />
+      <Row>
+        {status === 'pending' && (
+          <Button grow look="soft" label={t('admin.queue.reject')} onPress={() => setSheet('reject')} />
+        )}
+        {hasOpenProblem(request) && (
+          <Button grow look="soft" label={t('admin.queue.answer')} onPress={() => setSheet('answer')} />
+        )}
+        {fromPool && (
+          <Button grow label={t('admin.queue.sendPooled')} busy={fulfil.isPending} onPress={sendPooled} />
+        )}
+        {fromPool && (
+          <IconButton
+            icon="create-outline"
+            label={t('admin.queue.typeCode')}
+            onPress={() => setSheet('code')}
+          />
+        )}
+        {status === 'pending' && !fromPool && (
+          <Button grow label={t('admin.queue.fulfil')} onPress={() => setSheet('code')} />
+        )}
+        {status === 'fulfilled' && request.kind === 'gift_card' && (
+          <Button grow look="soft" label={t('admin.queue.replace')} onPress={() => setSheet('code')} />
+        )}
+      </Row>
+      {sheet === 'code' && <CodeSheet request={request} onClose={onClose} />}
+      {sheet === 'reject' && (
+        <PromptSheet
+          title={title}
+          label={t('admin.queue.reason')}
+          action={t('admin.queue.refund')}
+          status={reject}
+          onSubmit={(reason) => reject.mutate({ params, body: { reason } }, { onSuccess: onClose })}
+          onClose={onClose}
+        />
+      )}
+      {sheet === 'answer' && (
+        <PromptSheet
+          title={title}
+          label={t('admin.queue.answerLabel')}
+          action={t('admin.queue.send')}
+          status={answer}
+          onSubmit={(text) => answer.mutate({ params, body: { answer: text } }, { onSuccess: onClose })}
+          onClose={onClose}
+        />
+      )}
+    </>
+  );
+}

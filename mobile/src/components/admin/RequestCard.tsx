@@ -1,0 +1,62 @@
+import { hasOpenProblem } from '@fitness/domain/rules/timeline';
+import type { QueuedRequest } from '@fitness/domain/schemas/queue';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '../../i18n';
+import { formatInstant } from '../../i18n/dates';
+import { colors } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { CoinPill } from '../ui/CoinPill';
+import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { RequestActions } from './RequestActions';
+import { RequestSignals } from './RequestSignals';
+
+type Props = { request: QueuedRequest; selected: boolean; onSelect: () => void };
+
+export function RequestCard({ request, selected, onSelect }: Props): ReactElement {
+  const { title, memberName, status } = request;
+  return (
+    <Card>
+      <Row>
+        {status === 'pending' && (
+          <IconButton
+            role="checkbox"
+            aria-checked={selected}
+            icon={selected ? 'checkbox' : 'square-outline'}
+            ground={colors.card}
+            label={t('admin.queue.select', { title, name: memberName })}
+            onPress={onSelect}
+          />
+        )}
+        <View style={styles.lines}>
+          <Text variant="title">{title}</Text>
+          <Text variant="note">{`${memberName} · ${formatInstant(request.createdAt)}`}</Text>
+        </View>
+        <CoinPill coins={request.coins} />
+      </Row>
+      <RequestSignals request={request} />
+      {[request.address, request.note, request.reason].map(
+        (text, index) =>
+          text && (
+            <Text key={index} selectable>
+              {text}
+            </Text>
+          ),
+      )}
+      {hasOpenProblem(request) && (
+        <Notice
+          accent="amber"
+          icon="flag"
+          text={t('admin.queue.problem', { problem: request.problem ?? '' })}
+        />
+      )}
+      <RequestActions request={request} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { flex: 1 } });

@@ -1,0 +1,27 @@
+export const accounts = {
+  email: 'Email',
+  password: 'Password',
+  signIn: {
+    title: 'Welcome back',
+    lead: 'Sign in to keep your streak going.',
+    submit: 'Sign in',
+    other: 'New here? Create an account',
+  },
+  signUp: {
+    title: 'Start your streak',
+    lead: 'Small daily challenges, real rewards.',
+    submit: 'Create account',
+    other: 'Have an account? Sign in',
+  },
+  onboardingTitle: 'Make it yours',
+  onboardingLead: 'Other members see your name. Your interests shape what we suggest.',
+  displayName: 'Display name',
+  interests: 'Interests: {{count}} of {{max}}',
+  finish: 'Find communities',
+  level: 'Level {{level}}',
+  streak: 'Day streak',
+  bestStreak: 'Best streak',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutHelp: 'Anything waiting to sync stays on this device, and is sent when you sign in again.',
+} as const;

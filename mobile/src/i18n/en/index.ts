@@ -1,0 +1,24 @@
+import { accounts } from './accounts';
+import { admin } from './admin';
+import { challenges } from './challenges';
+import { common, kinds, outbox, sources, tabs } from './common';
+import { communities } from './communities';
+import { coins, rewards, wallet } from './rewards';
+import { today } from './today';
+
+// A placeholder must not share a name with an Intl option, such as `unit`: i18next hands them all to the formatter.
+export const en = {
+  accounts,
+  admin,
+  challenges,
+  coins,
+  common,
+  communities,
+  kinds,
+  outbox,
+  rewards,
+  sources,
+  tabs,
+  today,
+  wallet,
+};

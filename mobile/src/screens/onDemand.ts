@@ -1,0 +1,13 @@
+// One chunk, which the web app loads after Today shows. Metro would put what several chunks share into the first script.
+export { AccountsScreen } from './admin/AccountsScreen';
+export { AdminScreen } from './admin/AdminScreen';
+export { CodesScreen } from './admin/CodesScreen';
+export { RewardEditorScreen } from './admin/RewardEditorScreen';
+export { OnboardingScreen } from './accounts/OnboardingScreen';
+export { ProfileScreen } from './accounts/ProfileScreen';
+export { SignInScreen } from './accounts/SignInScreen';
+export { ChallengeScreen } from './challenges/ChallengeScreen';
+export { CommunitiesScreen } from './communities/CommunitiesScreen';
+export { CommunityScreen } from './communities/CommunityScreen';
+export { RewardScreen } from './rewards/RewardScreen';
+export { RewardsScreen } from './rewards/RewardsScreen';
