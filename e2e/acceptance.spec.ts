@@ -7,9 +7,7 @@ test('check 1: new user gets started', async ({ page, world }) => {
   await button(page, 'Browse communities').click();
   await button(page, /^Page Turners/).click();
   await button(page, 'Join').click();
-  await button(page, 'Add Twenty pages').click();
-  await page.goBack();
-  await openTab(page, 'Today');
+  await button(page, 'Add 1 challenge').click();
   await expect(text(page, '0 / 20 pages')).toBeVisible();
 });
 

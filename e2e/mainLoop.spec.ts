@@ -22,9 +22,7 @@ test('a new account joins, completes, earns, redeems and sees its code', async (
   await expect(text(page, 'Suggested for you')).toBeVisible();
   await button(page, /^Page Turners/).click();
   await button(page, 'Join').click();
-  await button(page, 'Add Twenty pages').click();
-  await page.goBack();
-  await openTab(page, 'Today');
+  await button(page, 'Add 1 challenge').click();
   await logPages(page, '20');
   await expect(text(page, 'Level 2!')).toBeVisible();
   await button(page, 'Keep going').click();

@@ -1,9 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import type { Page } from '@fitness/domain/schemas/fields';
 import sharp from 'sharp';
 
-import type { World } from '../backend/test/support/world.ts';
 import {
   button,
   choice,
@@ -17,6 +15,9 @@ import {
   tick,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import type { World } from '../backend/test/support/world.ts';
+
+import type { Page } from '@fitness/domain/schemas/fields';
 
 async function openAdmin(page: Page, world: World, section?: string) {
   await signIn(page, await world.operator());

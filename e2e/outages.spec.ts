@@ -80,5 +80,5 @@ test('offline, redeeming says so, and a write that is later refused is dropped w
   await page.context().setOffline(false);
   await expect(text(page, 'Not saved: Add Twenty pages. Join this community first.')).toBeVisible();
   await openTab(page, 'Today');
-  await expect(text(page, 'Join a community to add challenges')).toBeVisible();
+  await expect(button(page, /Twenty pages/)).toBeHidden();
 });

@@ -1,6 +1,3 @@
-import { shiftDay } from '@fitness/domain/rules/days';
-import type { Page } from '@fitness/domain/schemas/fields';
-
 import {
   button,
   choice,
@@ -16,6 +13,10 @@ import {
   tick,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+
+import { shiftDay } from '@fitness/domain/rules/days';
+import type { Page } from '@fitness/domain/schemas/fields';
+
 
 async function openReward(page: Page, name: string) {
   await openTab(page, 'Rewards');

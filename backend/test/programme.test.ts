@@ -2,9 +2,9 @@ import { earningRate } from '@fitness/domain/rules/saving';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
+import { testWorld } from './support/testWorld.ts';
 import { runChores } from '../src/services/chores.ts';
 import { loadRequest } from '../src/services/rewards/requests.ts';
-import { testWorld } from './support/testWorld.ts';
 
 test('level, country, pauses and archiving each refuse with their own code', async () => {
   const world = await testWorld();

@@ -16,6 +16,7 @@ export const test = base.extend<{ world: World }>({
     const world = await createWorld({
       start: new Date().toISOString(),
       timezone: timezoneId,
+      env: { BILLING: 'local' },
       webRoot: resolve('dist/web'),
     });
     await world.app.listen({ host: '127.0.0.1', port: 0 });

@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 
-import type { Page } from '@fitness/domain/schemas/fields';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+
+import type { Page } from '@fitness/domain/schemas/fields';
 
 const CONTROLS =
   'input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]';

@@ -1,10 +1,11 @@
-import type { Router } from './http/router.ts';
-import { listCommunities, readCommunity } from '../services/communities/directory.ts';
+import { listCommunities, listJoined, readCommunity } from '../services/communities/directory.ts';
 import { createCommunity } from '../services/communities/editing.ts';
 import { joinCommunity, leaveCommunity } from '../services/communities/membership.ts';
+import type { Router } from './http/router.ts';
 
 export function communityRoutes(route: Router): void {
   route.read('GET /communities', (ctx, { query }) => listCommunities(ctx, query));
+  route.read('GET /me/communities', (ctx, { query }) => listJoined(ctx, query));
   route.read('GET /communities/:id', (ctx, { params }) => readCommunity(ctx, params.id));
   route.write('POST /communities', (ctx, { body }) => readCommunity(ctx, createCommunity(ctx, body)));
   route.write('PUT /communities/:id/membership', (ctx, { params }) => {

@@ -1,3 +1,4 @@
+import type { Router } from './http/router.ts';
 import {
   listAccounts,
   moderateCommunity,
@@ -7,7 +8,6 @@ import {
 import { exportRequests } from '../services/rewards/exporting.ts';
 import { readFigures } from '../services/rewards/figures.ts';
 import { listTrail } from '../services/rewards/trail.ts';
-import type { Router } from './http/router.ts';
 
 export function programmeRoutes(route: Router): void {
   route.read('GET /admin/figures', readFigures);

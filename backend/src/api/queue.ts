@@ -1,3 +1,4 @@
+import type { Router } from './http/router.ts';
 import {
   answerReport,
   decideMany,
@@ -6,7 +7,6 @@ import {
   replaceCode,
 } from '../services/rewards/decisions.ts';
 import { listQueue } from '../services/rewards/queue.ts';
-import type { Router } from './http/router.ts';
 
 export function queueRoutes(route: Router): void {
   route.read('GET /admin/redemptions', (ctx, { query }) => listQueue(ctx, query));

@@ -1,8 +1,8 @@
+import type { Router } from './http/router.ts';
 import { importCodes } from '../services/codeImport/importing.ts';
 import { listBatches, voidBatch } from '../services/rewards/batches.ts';
 import { listRewards, loadReward } from '../services/rewards/catalog.ts';
 import { createReward, editReward, setRewardPicture } from '../services/rewards/catalogEditing.ts';
-import type { Router } from './http/router.ts';
 
 export function rewardAdminRoutes(route: Router): void {
   route.read('GET /admin/rewards', (ctx, { query }) => listRewards(ctx, query, { withArchived: true }));

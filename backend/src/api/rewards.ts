@@ -1,3 +1,4 @@
+import type { Router } from './http/router.ts';
 import { listRewards } from '../services/rewards/catalog.ts';
 import { redeem } from '../services/rewards/redeem.ts';
 import { readStanding } from '../services/rewards/standing.ts';
@@ -9,7 +10,6 @@ import {
   reportProblem,
   revealCode,
 } from '../services/rewards/wallet.ts';
-import type { Router } from './http/router.ts';
 
 export function rewardRoutes(route: Router): void {
   route.read('GET /rewards', (ctx, { query }) => listRewards(ctx, query));

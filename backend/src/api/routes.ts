@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts.ts';
 import { activityRoutes } from './activities.ts';
+import { billingRoutes } from './billing.ts';
 import { challengeRoutes } from './challenges.ts';
 import { coinRoutes } from './coins.ts';
 import { communityRoutes } from './communities.ts';
@@ -16,6 +17,7 @@ import { rewardRoutes } from './rewards.ts';
 export const SUBJECT_ROUTES: ((route: Router) => void)[] = [
   accountRoutes,
   activityRoutes,
+  billingRoutes,
   challengeRoutes,
   coinRoutes,
   communityRoutes,

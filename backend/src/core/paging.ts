@@ -14,12 +14,15 @@ export function toPage<Row, Item>(
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE).map((row) => describe(row)),
-    nextCursor:
-      last === undefined ? null : Buffer.from(JSON.stringify(positionOf(last))).toString('base64url'),
+    nextCursor: last === undefined ? null : writeCursor(positionOf(last)),
   };
 }
 
-/** The position that `toPage` wrote, or undefined for the first page. */
+export function writeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+/** The position that a page ended with, or undefined for the first page. */
 export function readCursor<Position>(
   cursor: string | undefined,
   shape: z.ZodType<Position>,

@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
+import { searchableText } from '@fitness/domain/rules/browsing';
+import type { Kind } from '@fitness/domain/rules/kinds';
 import { comparisonKey } from '@fitness/domain/rules/names';
 import Database from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
@@ -24,6 +26,9 @@ export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LO
   sqlite.function(
     'code_fingerprint',
     (sealed: Buffer) => sealCode(vault, openCode(vault, sealed)).fingerprint,
+  );
+  sqlite.function('searchable_text', (title: string, kind: Kind, communityName: string) =>
+    searchableText({ title, kind, communityName }),
   );
   const db = drizzle(sqlite, { casing: 'snake_case' });
   migrate(db, { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) });

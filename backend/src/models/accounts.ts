@@ -17,6 +17,7 @@ export const users = sqliteTable(
     interests: text({ mode: 'json' }).$type<Kind[]>().notNull().default([]),
     role: text({ enum: ROLES }).notNull().default('member'),
     tier: text({ enum: TIERS }).notNull().default('free'),
+    tierExpiresAt: text(),
     xp: integer().notNull().default(0),
     coins: integer().notNull().default(0),
     // Where challenge coins came from, for the operator's fraud check.

@@ -1,6 +1,7 @@
 import type { Lapse } from '@fitness/domain/rules/counting';
 import { PRICE_TIERS } from '@fitness/domain/rules/prices';
 import { MEMBERSHIP_STATUSES } from '@fitness/domain/schemas/communities';
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { users } from './accounts.ts';
@@ -19,6 +20,7 @@ export const communities = sqliteTable(
     coverUrl: text(),
     priceTier: text({ enum: PRICE_TIERS }).notNull(),
     memberCount: integer().notNull().default(0),
+    hidden: integer({ mode: 'boolean' }).notNull().default(false),
     coinsStopped: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
   },
@@ -48,6 +50,9 @@ export const memberships = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.communityId] }),
     index('memberships_by_community').on(table.communityId),
+    index('memberships_by_expiry')
+      .on(table.expiresAt)
+      .where(sql`status = 'active' and expires_at is not null`),
   ],
 );
 export type MembershipRow = typeof memberships.$inferSelect;

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@fitness/domain/rules/dayPlan';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { users } from './accounts.ts';
@@ -17,6 +18,14 @@ export const picks = sqliteTable(
     added: integer({ mode: 'boolean' }).notNull(),
     at: text().notNull(),
     on: text().notNull(),
+    // These outlast a removal, so adding again restores them. Each has the time of its latest change.
+    position: integer().notNull().default(0),
+    positionAt: text().notNull().default(''),
+    weekdays: text({ mode: 'json' }).$type<number[]>().notNull().default(WEEKDAYS),
+    weekdaysAt: text().notNull().default(''),
+    reminder: text(),
+    reminderAt: text().notNull().default(''),
+    adviceFrom: text().notNull().default(''),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.challengeId] }),
@@ -39,4 +48,19 @@ export const pickChanges = sqliteTable(
     added: integer({ mode: 'boolean' }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.challengeId, table.at] })],
+);
+
+export type PickRow = typeof picks.$inferSelect;
+
+export const dismissals = sqliteTable(
+  'dismissals',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    challengeId: text()
+      .notNull()
+      .references(() => challenges.id),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.challengeId] })],
 );

@@ -1,4 +1,6 @@
 import { forgetExpiredTokens } from './accounts/tokens.ts';
+import { renewSubscriptions } from './billing/purchasing.ts';
+import { recordLapses } from './communities/membership.ts';
 import type { Context, Store } from './context.ts';
 import { eraseOldAddresses } from './rewards/addresses.ts';
 import { reserveForWaiting } from './rewards/pool.ts';
@@ -8,6 +10,8 @@ const CHORES: ((ctx: Context) => void)[] = [
   forgetExpiredTokens,
   eraseOldAddresses,
   reserveForWaiting,
+  renewSubscriptions,
+  recordLapses,
 ];
 
 /** Work that falls due with time alone. The server runs it at start and every few minutes. */

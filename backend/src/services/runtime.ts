@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { Context, Store } from './context.ts';
 import { systemClock, type Clock } from '../core/clock.ts';
 import { StartupError } from '../core/errors.ts';
 import { loadKey } from '../core/keyFile.ts';
@@ -9,7 +10,6 @@ import type { Settings } from '../core/settings.ts';
 import { createVault, KEY_BYTES } from '../core/vault.ts';
 import { openDatabase } from '../db/connection.ts';
 import { createWriteQueue } from '../db/writeQueue.ts';
-import type { Context, Store } from './context.ts';
 
 export const DATABASE_FILE = 'app.sqlite';
 export const KEY_FILE = 'secret.key';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Kind } from '@fitness/domain/rules/kinds';
+import type { OfferId } from '@fitness/domain/rules/prices';
 import type { Answer, Route, Sent, SentArguments } from '@fitness/domain/schemas/api';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { TypedCode } from '@fitness/domain/schemas/queue';
@@ -105,6 +106,10 @@ export class Member extends Visitor {
 
   fulfil({ id }: { id: string }, body: TypedCode = {}) {
     return this.call('POST /admin/redemptions/:id/fulfil', { params: { id }, body });
+  }
+
+  buy(offerId: OfferId) {
+    return this.call('POST /billing/entitlements', { body: { clientId: randomUUID(), offerId } });
   }
 
   reveal({ id }: { id: string }) {

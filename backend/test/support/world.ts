@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { KIND_RULES } from '@fitness/domain/rules/kinds';
+import { DAY_MS, shiftInstant } from '@fitness/domain/rules/days';
+import { KIND_RULES, type Kind } from '@fitness/domain/rules/kinds';
 import type { Sent } from '@fitness/domain/schemas/api';
 import type { Reward } from '@fitness/domain/schemas/rewards';
 
@@ -138,6 +139,14 @@ export async function createWorld({
     return (await operator()).call('POST /admin/rewards', { body });
   }
 
+  /** Logs one value for each of the days before today, oldest first. 0 skips a day. */
+  async function history(person: Member, kind: Kind, values: number[]) {
+    for (const [index, value] of values.entries()) {
+      const occurredAt = shiftInstant(clock.now(), (index - values.length) * DAY_MS);
+      if (value > 0) await person.log(kind, value, { occurredAt });
+    }
+  }
+
   /** A $5 card whose pool holds the codes of `file`. */
   async function pool(file?: string, fields: Partial<Sent<'POST /admin/rewards'>['body']> = {}) {
     const card = await reward({ delivery: 'pool', stock: 0, faceCents: 500, currency: 'USD', ...fields });
@@ -148,6 +157,7 @@ export async function createWorld({
   return {
     app,
     runtime,
+    history,
     pool,
     stockOf: ({ id }: Reward) => runtime.read((ctx) => loadReward(ctx, id).stock),
     clock,

@@ -1,4 +1,6 @@
+import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
@@ -75,6 +77,16 @@ export function monthOf(day: Day): string {
 export function monthsEnding(day: Day, count: number): string[] {
   const month = monthOf(day);
   return count === 1 ? [month] : [...monthsEnding(shiftDay(`${month}-01`, -1), count - 1), month];
+}
+
+/** When a zone's clocks show `time`, written HH:mm, on `day`. */
+export function instantAt(day: Day, time: string, zone: string): Instant {
+  const [year = 0, month = 1, date = 1, hours = 0, minutes = 0] = `${day}-${time}`.split(/[-:]/).map(Number);
+  return new Date(new TZDate(year, month - 1, date, hours, minutes, zone).getTime()).toISOString();
+}
+
+export function monthAfter(instant: Instant): Instant {
+  return new Date(addMonths(new TZDate(instant, 'UTC'), 1).getTime()).toISOString();
 }
 
 export function shiftInstant(instant: Instant, milliseconds: number): Instant {

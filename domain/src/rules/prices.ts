@@ -12,3 +12,12 @@ export const MEMBERSHIP_CENTS: Record<PriceTier, number> = {
   monthly_2: 499,
   monthly_3: 999,
 };
+
+export const PLAN_CENTS: Record<Tier, number> = { free: 0, pro: 499, elite: 999 };
+
+/** `pro`, `elite`, or a community's membership. */
+export type OfferId = Exclude<Tier, 'free'> | `community:${string}`;
+
+export function communityOf(offerId: string): string | undefined {
+  return /^community:(.+)$/.exec(offerId)?.[1];
+}

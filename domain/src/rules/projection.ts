@@ -1,18 +1,13 @@
+import type { Log, Today, TodayItem } from '../schemas/progress.ts';
 import { isRunning, meetsGoal, termsOn } from './completion.ts';
+import { addedItems } from './dayPlan.ts';
 import { dayOf, type Day, type Instant } from './days.ts';
 import { trackOf } from './kinds.ts';
+import { applyToPicks, UNTOUCHED, type PickListChange } from './pickList.ts';
 import { addToTally, EMPTY_TALLY, removeFromTally, valueOf } from './tally.ts';
-import type { Challenge } from '../schemas/challenges.ts';
-import type { Log, Today, TodayItem } from '../schemas/progress.ts';
 
 /** A write that the phone has stored, and the server may or may not have seen. */
-export type PendingChange =
-  | { type: 'log'; log: Log }
-  | { type: 'undo'; clientId: string }
-  | { type: 'add'; challenge: Challenge }
-  | { type: 'remove'; challengeId: string };
-
-const UNTOUCHED = { value: 0, completed: false, xpGranted: 0, coinsGranted: 0 };
+export type PendingChange = { type: 'log'; log: Log } | { type: 'undo'; clientId: string } | PickListChange;
 
 /** The server's Today with the pending changes laid over it. One that the server already has counts once. */
 export function projectToday(server: Today, pending: readonly PendingChange[], now: Instant): Today {
@@ -22,9 +17,7 @@ export function projectToday(server: Today, pending: readonly PendingChange[], n
   const base = isNewDay ? { ...server, tallies: {}, logs: [], paidChallengeIds: [], coinsEarned: 0 } : server;
   const tallies: Today['tallies'] = { ...base.tallies };
   let logs: Log[] = base.logs;
-  let items = [...server.challenges, ...server.inactive].map((item) =>
-    isNewDay ? { ...item, ...UNTOUCHED } : item,
-  );
+  let items = addedItems(server).map((item) => (isNewDay ? { ...item, ...UNTOUCHED } : item));
 
   for (const change of pending) {
     if (change.type === 'log') {
@@ -41,16 +34,11 @@ export function projectToday(server: Today, pending: readonly PendingChange[], n
       if (!target) continue;
       logs = logs.map((log) => (log === target ? { ...log, undone: true } : log));
       tallies[target.track] = removeFromTally(tallies[target.track] ?? EMPTY_TALLY, target.value);
-    } else if (change.type === 'remove') {
-      items = items.filter(({ challengeId }) => challengeId !== change.challengeId);
-    } else if (!items.some(({ challengeId }) => challengeId === change.challenge.id)) {
-      const { challenge } = change;
-      items = [
-        ...items,
-        { ...UNTOUCHED, challengeId: challenge.id, challenge, goal: challenge.goal, lapsed: false },
-      ];
+    } else {
+      items = applyToPicks(items, change);
     }
   }
+  items.sort((a, b) => a.position - b.position);
 
   const isActive = (item: TodayItem): boolean => !item.lapsed && isRunning(item.challenge, date);
   const withProgress = (item: TodayItem): TodayItem => {

@@ -1,7 +1,7 @@
-import type { Reward } from '../schemas/rewards.ts';
 import { usableIn, type Redeemer } from './eligibility.ts';
 import { comparisonKey } from './names.ts';
 import { matchesSearch } from './search.ts';
+import type { Reward } from '../schemas/rewards.ts';
 
 export const REWARD_KINDS = ['gift_card', 'item'] as const;
 export const DELIVERIES = ['manual', 'pool'] as const;

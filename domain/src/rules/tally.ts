@@ -39,6 +39,11 @@ export function tallyOf(records: readonly Tallied[]): Tally {
   return records.reduce(addToTally, EMPTY_TALLY);
 }
 
+/** A goal in its track's own measure, so that 3 km and 2 mi compare. */
+export function effortOf({ kind, unit, goal }: { kind: Kind; unit: string; goal: number }): number {
+  return goal * (kind === 'custom' ? 1 : (METRES_IN[unit] ?? 1));
+}
+
 /** The day's value in a challenge's own unit. */
 export function valueOf(tally: Tally, { kind, unit }: { kind: Kind; unit: string }): number {
   if (kind === 'nutrition' && unit === 'meals') return tally.meals.length;

@@ -1,5 +1,5 @@
-import type { Redemption } from '../schemas/rewards.ts';
 import type { Instant } from './days.ts';
+import type { Redemption } from '../schemas/rewards.ts';
 
 export interface Milestone {
   step: 'requested' | 'sent' | 'rejected' | 'cancelled' | 'reported' | 'answered' | 'replaced' | 'used';

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { accountEndpoints } from './accounts.ts';
 import { activityEndpoints } from './activities.ts';
+import { billingEndpoints } from './billing.ts';
 import { challengeEndpoints } from './challenges.ts';
 import { coinEndpoints } from './coins.ts';
 import { communityEndpoints } from './communities.ts';
@@ -20,6 +21,7 @@ import { serviceEndpoints } from './service.ts';
 export const api = {
   ...accountEndpoints,
   ...activityEndpoints,
+  ...billingEndpoints,
   ...challengeEndpoints,
   ...coinEndpoints,
   ...communityEndpoints,

@@ -1,8 +1,21 @@
 import { z } from 'zod';
 
+import { CHALLENGE_ORDERS } from '../rules/browsing.ts';
 import { KIND_RULES, KINDS, MEALS, SOURCES, unitFitsKind } from '../rules/kinds.ts';
+import { PRICE_TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
-import { clientId, day, dayInput, id, idInput, line, pageOf, pageQuery, searchText } from './fields.ts';
+import {
+  clientId,
+  day,
+  dayInput,
+  flagInput,
+  id,
+  idInput,
+  line,
+  pageOf,
+  pageQuery,
+  searchText,
+} from './fields.ts';
 
 export const challengeFields = z.object({
   title: line(3, 60),
@@ -45,21 +58,56 @@ export const challenge = terms.extend({
     .array(terms.extend({ until: day }))
     .describe('Goals and rewards that hold through an earlier day'),
   participantCount: z.number(),
+  priceTier: z.enum(PRICE_TIERS).describe("Its community's"),
   coinsStopped: z.boolean().describe("An operator has stopped its community's coins"),
 });
 export type Challenge = z.infer<typeof challenge>;
 
+const suggestion = challenge.extend({ reason: z.string() });
+export type Suggestion = z.infer<typeof suggestion>;
+
 export const challengeEndpoints = {
   'GET /challenges': {
-    summary: 'Running and upcoming challenges',
+    summary: "Running and upcoming challenges: those of one's own communities, then all others",
     query: pageQuery.extend({
       q: searchText.optional(),
       kind: z.enum(KINDS).optional(),
       communityId: idInput.optional(),
+      tracking: z.enum(['automatic', 'manual']).optional(),
+      price: z.enum(['free', 'paid']).optional(),
+      upcoming: flagInput.optional(),
+      notAdded: flagInput.optional(),
+      joined: flagInput.optional().describe("Only one's own communities"),
+      sort: z.enum(CHALLENGE_ORDERS).optional().describe('Popular by default'),
     }),
     response: pageOf(challenge),
   },
-  'GET /challenges/:id': { summary: 'One challenge', response: challenge },
+  'GET /challenges/suggested': {
+    summary: 'The best few to add next',
+    query: pageQuery.extend({ communityId: idInput.optional() }),
+    response: pageOf(suggestion),
+  },
+  'PUT /challenges/:id/dismissal': { summary: 'Never suggest this one again' },
+  'GET /challenges/:id': {
+    summary: 'One challenge',
+    response: challenge.extend({
+      finishRate: z
+        .number()
+        .nullable()
+        .describe('The share of the last 7 days on which people met it; null with too few'),
+    }),
+  },
+  'PATCH /challenges/:id': {
+    summary: 'Edit a challenge. Once anyone has added it, new terms apply from the next day.',
+    access: 'creator',
+    body: challengeFields.partial(),
+    response: challenge,
+  },
+  'DELETE /challenges/:id': {
+    summary: 'End a challenge after today',
+    access: 'creator',
+    response: challenge,
+  },
   'POST /communities/:id/challenges': {
     summary: "Create a challenge in one's own community",
     access: 'creator',

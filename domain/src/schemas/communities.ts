@@ -36,6 +36,11 @@ export const communityEndpoints = {
     query: pageQuery.extend({ q: searchText.optional() }),
     response: pageOf(community),
   },
+  'GET /me/communities': {
+    summary: 'Joined and lapsed communities',
+    query: pageQuery,
+    response: pageOf(community),
+  },
   'GET /communities/:id': { summary: 'One community', response: community },
   'POST /communities': {
     summary: 'Create a community',

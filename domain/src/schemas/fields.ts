@@ -90,3 +90,5 @@ export const countryInput = z
 export const flagInput = z.union([z.boolean(), z.stringbool()]);
 
 export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
+
+export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Write the time as HH:mm');

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Endpoints } from './endpoint.ts';
+import { day, flagInput, id, instant, pageOf, pageQuery } from './fields.ts';
 import {
   CODE_FIELDS,
   DATE_ORDERS,
@@ -7,8 +9,6 @@ import {
   NO_COLUMN,
   SHELF_LIFE_DAYS,
 } from '../rules/giftCodes.ts';
-import type { Endpoints } from './endpoint.ts';
-import { day, flagInput, id, instant, pageOf, pageQuery } from './fields.ts';
 
 const column = z.coerce.number<number>().int().min(NO_COLUMN).max(1000);
 const mapping = z.record(z.enum(CODE_FIELDS), z.number());

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kinds.ts';
 import { challenge } from './challenges.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, idInput, instant, instantInput } from './fields.ts';
-import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kinds.ts';
 
 export const HISTORY_DAYS = 30;
 
@@ -59,18 +59,27 @@ const todayItem = dailyProgress.extend({
   challengeId: id,
   challenge,
   lapsed: z.boolean().describe('Hidden until the membership is renewed'),
+  position: z.number(),
+  weekdays: z.array(z.number()).describe("The member's own days, from 1 for Monday. Other days pay too."),
+  reminder: z.string().nullable(),
 });
 export type TodayItem = z.infer<typeof todayItem>;
+
+const tally = z.object({ health: z.number(), logged: z.number(), meals: z.array(z.enum(MEALS)) });
+
+const habits = z.object({
+  days: z.array(day).describe('The 14 days before today, oldest first'),
+  knownDays: z.number().describe("How many of them come after the member's first record"),
+  tallies: z.record(z.string(), z.array(tally.nullable())).describe('By track, one for each day'),
+});
+export type Habits = z.infer<typeof habits>;
 
 const today = z.object({
   date: day,
   timezone: z.string(),
   challenges: z.array(todayItem),
   inactive: z.array(todayItem).describe('Added, but upcoming, ended or lapsed'),
-  tallies: z.record(
-    z.string(),
-    z.object({ health: z.number(), logged: z.number(), meals: z.array(z.enum(MEALS)) }),
-  ),
+  tallies: z.record(z.string(), tally),
   logs: z.array(log).describe("The day's latest records, newest first"),
   paidChallengeIds: z.array(id).describe('Completed today, removed ones included'),
   coinsEarned: z.number(),
@@ -83,6 +92,7 @@ export type HistoryDay = z.infer<typeof historyDay>;
 
 export const progressEndpoints = {
   'GET /today': { summary: "Today's challenges and progress", response: today },
+  'GET /me/habits': { summary: 'Daily totals, for judging how a goal fits', response: habits },
   'POST /progress': {
     summary: 'Log an amount, for every added challenge of its kind',
     body: logInput,

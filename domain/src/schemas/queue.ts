@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { isWebLink } from '../rules/giftCodes.ts';
 import type { Endpoints } from './endpoint.ts';
 import { dayInput, id, idInput, instant, line, pageOf, pageQuery, searchText } from './fields.ts';
 import { redemption } from './rewards.ts';
+import { isWebLink } from '../rules/giftCodes.ts';
 
 export const QUEUE_VIEWS = ['pending', 'flagged', 'problems', 'fulfilled', 'rejected'] as const;
 export type QueueView = (typeof QUEUE_VIEWS)[number];

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { CATEGORIES, DELIVERIES, REWARD_KINDS } from '../rules/shelves.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, countryInput, line, pageOf, pageQuery, paragraph } from './fields.ts';
 import { pictureUpload } from './pictures.ts';
 import { reward } from './rewards.ts';
+import { CATEGORIES, DELIVERIES, REWARD_KINDS } from '../rules/shelves.ts';
 
 const upToAMillion = (min: number): z.ZodInt =>
   z.int().min(min, `Use at least ${min}`).max(1_000_000, 'Use at most 1,000,000');

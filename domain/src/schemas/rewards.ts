@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { CATEGORIES, DELIVERIES, REWARD_KINDS } from '../rules/shelves.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, idInput, instant, instantInput, pageOf, pageQuery, paragraph } from './fields.ts';
+import { CATEGORIES, DELIVERIES, REWARD_KINDS } from '../rules/shelves.ts';
 
 export const REDEMPTION_STATUSES = ['pending', 'fulfilled', 'rejected'] as const;
 

@@ -13,7 +13,7 @@ import {
 } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { refresh } from '../services/account';
+import { refresh, WHOLE_LIST } from '../services/account';
 import { sendAs } from '../services/http/client';
 import { useAccount } from './accounts/useAccount';
 
@@ -27,6 +27,8 @@ export function useAnswer<R extends Route>(route: R, ...[sent]: SentArguments<R>
   return useQuery({ queryKey: [route, parts], queryFn: () => sendAs<Answer<R>>(userId, route, parts) });
 }
 
+const flatten = <Item>({ pages }: { pages: Page<Item>[] }): Item[] => pages.flatMap(({ items }) => items);
+
 export function usePages<R extends Route>(route: R, ...[sent]: SentArguments<R>): Pages<ItemOf<R>> {
   const { userId } = useAccount();
   const parts = (sent ?? {}) as RequestParts;
@@ -39,7 +41,7 @@ export function usePages<R extends Route>(route: R, ...[sent]: SentArguments<R>)
       }),
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: flatten,
     placeholderData: keepPreviousData,
   });
 }
@@ -58,7 +60,7 @@ export function useWholeList<R extends Route>(
     });
     return nextCursor ? [...items, ...(await itemsFrom(nextCursor))] : items;
   }
-  return useQuery({ queryKey: [route, parts, 'whole'], queryFn: () => itemsFrom() });
+  return useQuery({ queryKey: [route, parts, WHOLE_LIST], queryFn: () => itemsFrom() });
 }
 
 /** A write that needs the server now. `outdates` is read again after a failure too, since its reply may be all that was lost. */

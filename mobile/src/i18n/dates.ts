@@ -15,3 +15,17 @@ export function formatInstant(instant: Instant): string {
     minute: '2-digit',
   });
 }
+
+/** `weekday` is 1 for Monday. */
+export function formatWeekday(weekday: number, length: 'narrow' | 'short' | 'long' = 'short'): string {
+  // 2024 began on a Monday.
+  return formatDay(`2024-01-0${weekday}`, { weekday: length });
+}
+
+/** `time` is HH:mm. */
+export function formatTime(time: string): string {
+  return new Date(`2024-01-01T${time}Z`).toLocaleTimeString(undefined, {
+    timeStyle: 'short',
+    timeZone: 'UTC',
+  });
+}

@@ -1,4 +1,7 @@
+import { PRICE_CURRENCY } from '@fitness/domain/rules/prices';
 import type { Reward } from '@fitness/domain/schemas/rewards';
+
+import { t } from '.';
 
 export function formatMoney(cents: number, currency: string): string {
   return (cents / 100).toLocaleString(undefined, {
@@ -10,4 +13,8 @@ export function formatMoney(cents: number, currency: string): string {
 
 export function faceValueOf({ faceCents, currency }: Pick<Reward, 'faceCents' | 'currency'>): string | null {
   return faceCents && currency ? formatMoney(faceCents, currency) : null;
+}
+
+export function monthlyPrice(cents: number): string {
+  return t('billing.monthly', { price: formatMoney(cents, PRICE_CURRENCY) });
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/ui/Icon';
-import { useSettledAttempts } from '../hooks/rewards/useRedeem';
 import { useWalletBadge } from '../hooks/rewards/useRewards';
 import { t } from '../i18n';
 import { TodayScreen } from '../screens/progress/TodayScreen';
@@ -21,7 +20,7 @@ const ICONS = { Today: 'home', Communities: 'people', Rewards: 'gift', Profile: 
 export function Tabs({ first }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const changedRequests = useWalletBadge();
-  useSettledAttempts();
+
   return (
     <Tab.Navigator
       screenLayout={framed}

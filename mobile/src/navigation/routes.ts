@@ -1,3 +1,4 @@
+import type { Kind } from '@fitness/domain/rules/kinds';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
@@ -16,6 +17,8 @@ export type TabRoutes = {
 type PageRoutes = {
   Community: ById;
   Challenge: ById;
+  Picker: { communityId?: string; kind?: Kind; starter?: 'yes' } | undefined;
+  Manage: undefined;
   Reward: ById;
   Admin: undefined;
   RewardEditor: Partial<ById>;
@@ -34,6 +37,8 @@ export type RootRoutes = PageRoutes & {
 export const PAGES: Record<keyof PageRoutes, { path: string; title: string }> = {
   Community: { path: 'communities/:id', title: t('communities.title') },
   Challenge: { path: 'challenges/:id', title: t('challenges.title') },
+  Picker: { path: 'add', title: t('choosing.title') },
+  Manage: { path: 'manage', title: t('choosing.manage.title') },
   Reward: { path: 'rewards/:id', title: t('rewards.title') },
   Admin: { path: 'admin', title: t('admin.title') },
   RewardEditor: { path: 'admin/reward/:id?', title: t('admin.catalog.editor') },

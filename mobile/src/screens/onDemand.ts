@@ -11,3 +11,6 @@ export { CommunitiesScreen } from './communities/CommunitiesScreen';
 export { CommunityScreen } from './communities/CommunityScreen';
 export { RewardScreen } from './rewards/RewardScreen';
 export { RewardsScreen } from './rewards/RewardsScreen';
+
+export { ManageScreen } from './challenges/ManageScreen';
+export { PickerScreen } from './challenges/PickerScreen';

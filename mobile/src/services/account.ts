@@ -7,23 +7,29 @@ import type { PersistQueryClientProviderProps } from '@tanstack/react-query-pers
 
 import { t } from '../i18n';
 import { signInStore } from '../stores/signInStore';
+import { localBilling, type Billing } from './billing';
 import { host } from './device/host';
 import { isRefusal, RequestFailure } from './failure';
 import { sendAs } from './http/client';
 import { Outbox } from './outbox';
 import { announce } from './toasts';
 
-/** Only these answers are written to the device. */
+export const WHOLE_LIST = 'whole';
+
+/** Only these answers, and whole lists, are written to the device. */
 const KEPT_OFFLINE: Route[] = [
   'GET /today',
   'GET /me',
   'GET /service',
-  'GET /rewards',
+
   'GET /redemptions',
   'GET /me/standing',
+  'GET /me/habits',
 ];
 // Raise it when a kept answer changes shape. The outbox is stored apart, and is not affected.
 const CACHE_FORMAT = '2';
+// Parts of one screen that mount together share one request.
+const FRESH_MS = 1000;
 
 /** The cache and the outbox of one account, or of nobody while signed out. */
 export interface Account {
@@ -31,6 +37,7 @@ export interface Account {
   queries: QueryClient;
   persistence: PersistQueryClientProviderProps['persistOptions'];
   outbox: Outbox;
+  billing: Billing;
 }
 
 /** Query keys start with their route. */
@@ -57,7 +64,11 @@ function storageWhileSignedIn(
 export function openAccount(userId: string | undefined): Account {
   const queries = new QueryClient({
     defaultOptions: {
-      queries: { gcTime: Infinity, retry: (failures, error) => failures < 1 && !isRefusal(error) },
+      queries: {
+        gcTime: Infinity,
+        staleTime: FRESH_MS,
+        retry: (failures, error) => failures < 1 && !isRefusal(error),
+      },
       // What moves coins fails at once when offline, and is never sent later unseen.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -71,7 +82,11 @@ export function openAccount(userId: string | undefined): Account {
     // A write stays until Today shows it, so that it never vanishes from the screen. Sending it again is harmless.
     async deliver({ route, sent }) {
       await sendAs(userId, route, sent as RequestParts);
-      void refresh(queries, ['GET /me', 'GET /me/challenges/:challengeId/history']);
+      void refresh(queries, [
+        'GET /me',
+        'GET /me/challenges/:challengeId/history',
+        'GET /me/challenges/review',
+      ]);
       await refresh(queries, ['GET /today'], true);
       if (!onlineManager.isOnline()) throw new RequestFailure(t('common.unreachable'));
     },
@@ -81,6 +96,7 @@ export function openAccount(userId: string | undefined): Account {
     userId,
     queries,
     outbox,
+    billing: localBilling(),
     persistence: {
       persister: createAsyncStoragePersister({
         storage: storageWhileSignedIn(userId),
@@ -91,7 +107,8 @@ export function openAccount(userId: string | undefined): Account {
       buster: CACHE_FORMAT,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ queryKey, state }) =>
-          state.data !== undefined && KEPT_OFFLINE.includes(queryKey[0] as Route),
+          state.data !== undefined &&
+          (KEPT_OFFLINE.includes(queryKey[0] as Route) || queryKey.at(-1) === WHOLE_LIST),
         shouldDehydrateMutation: () => false,
       },
     },

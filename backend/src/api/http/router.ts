@@ -11,6 +11,7 @@ import {
 import type { Endpoint } from '@fitness/domain/schemas/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { schemaOf } from './schemas.ts';
 import { forbidden } from '../../core/errors.ts';
 import { identifyCaller } from '../../services/accounts/tokens.ts';
 import {
@@ -21,7 +22,6 @@ import {
   type Store,
 } from '../../services/context.ts';
 import type { Runtime } from '../../services/runtime.ts';
-import { schemaOf } from './schemas.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {

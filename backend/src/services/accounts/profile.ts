@@ -8,7 +8,7 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import { clash, Problem } from '../../core/errors.ts';
 import { users, type UserRow } from '../../models/accounts.ts';
-import { eliteDaysOf } from '../billing/tiers.ts';
+import { eliteDaysOf, tierAt } from '../billing/tiers.ts';
 import { pullPicksBackTo } from '../challenges/pickHistory.ts';
 import type { MemberContext } from '../context.ts';
 import { loadReward } from '../rewards/catalog.ts';
@@ -19,7 +19,7 @@ const ZONE_LOCK_MS = DAY_MS;
 export function readProfile(ctx: MemberContext): User {
   const user = loadUser(ctx, ctx.userId);
   const streakCurrent = streakShownOn(user, dayOf(ctx.now, user.timezone), eliteDaysOf(ctx, user.id));
-  return { ...user, streakCurrent, level: levelOf(user.xp) };
+  return { ...user, streakCurrent, level: levelOf(user.xp), tier: tierAt(user, ctx.now) };
 }
 
 function claimName({ db, userId }: MemberContext, displayName: string): Partial<UserRow> {

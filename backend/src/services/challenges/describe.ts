@@ -24,6 +24,7 @@ export const challengeColumns = {
   endDate: challenges.endDate,
   participantCount: challenges.participantCount,
   coinsStopped: communities.coinsStopped,
+  priceTier: communities.priceTier,
 };
 
 export type SelectedChallenge = Omit<Challenge, 'source'>;

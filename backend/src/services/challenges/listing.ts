@@ -1,36 +1,47 @@
+import { byBestFit } from '@fitness/domain/rules/ranking';
 import type { Query } from '@fitness/domain/schemas/api';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
-import type { Page } from '@fitness/domain/schemas/fields';
-import { and, eq, gt, gte, isNull, or, sql } from 'drizzle-orm';
+import { PAGE_SIZE, type Page } from '@fitness/domain/schemas/fields';
 import { z } from 'zod';
 
-import { PAGE_FETCH, readCursor, toPage } from '../../core/paging.ts';
-import { challenges } from '../../models/challenges.ts';
-import { communities } from '../../models/communities.ts';
+import { PAGE_FETCH, readCursor, writeCursor } from '../../core/paging.ts';
 import { localMember } from '../accounts/users.ts';
 import type { MemberContext } from '../context.ts';
-import { challengeColumns, describeChallenge } from './describe.ts';
+import { describeChallenge, type SelectedChallenge } from './describe.ts';
+import { searchChallenges } from './search.ts';
+import { readChooser } from './suggesting.ts';
 
-/** Running and upcoming challenges, oldest first. */
+/** Best fit is ranked in `domain`, so it ranks this many at a time, taken in order of popularity. */
+const FIT_WINDOW = 150;
+
+const place = z.object({
+  scope: z.enum(['own', 'others']),
+  after: z.tuple([z.union([z.number(), z.string()]), z.number()]).optional(),
+  offset: z.int().min(0),
+});
+type Place = z.infer<typeof place>;
+
 export function listChallenges(
   ctx: MemberContext,
-  { q, kind, communityId, cursor }: Query<'GET /challenges'>,
+  { cursor, ...filter }: Query<'GET /challenges'>,
 ): Page<Challenge> {
-  const rows = ctx.db
-    .select(challengeColumns)
-    .from(challenges)
-    .innerJoin(communities, eq(communities.id, challenges.communityId))
-    .where(
-      and(
-        gt(challenges.id, readCursor(cursor, z.string()) ?? ''),
-        or(isNull(challenges.endDate), gte(challenges.endDate, localMember(ctx).today)),
-        kind && eq(challenges.kind, kind),
-        communityId ? eq(challenges.communityId, communityId) : undefined,
-        q ? sql`instr(comparison_key(${challenges.title}), comparison_key(${q})) > 0` : undefined,
-      ),
-    )
-    .orderBy(challenges.id)
-    .limit(PAGE_FETCH)
-    .all();
-  return toPage(rows, ({ id }) => id, describeChallenge);
+  const chooser = filter.sort === 'fit' ? readChooser(ctx) : undefined;
+  const { today } = chooser ?? localMember(ctx);
+  const limit = chooser ? FIT_WINDOW : PAGE_FETCH;
+  const items: SelectedChallenge[] = [];
+
+  let at: Place | undefined = readCursor(cursor, place) ?? { scope: 'own', offset: 0 };
+  while (at && items.length < PAGE_SIZE) {
+    const { scope, after }: Place = at;
+    const offset: number = at.offset;
+    const rows = searchChallenges(ctx, { today, filter, scope, after, limit });
+    const end: number = offset + PAGE_SIZE - items.length;
+    items.push(...(chooser ? byBestFit(rows, chooser) : rows).slice(offset, end));
+
+    const last = rows[limit - 1];
+    if (end < rows.length) at = { scope, after, offset: end };
+    else if (last) at = { scope, after: [last.key, last.seq], offset: 0 };
+    else at = scope === 'own' && !filter.joined ? { scope: 'others', offset: 0 } : undefined;
+  }
+  return { items: items.map(describeChallenge), nextCursor: at ? writeCursor(at) : null };
 }

@@ -15,17 +15,17 @@ import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Grant } from '@fitness/domain/schemas/progress';
 import { and, count, eq, gte, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 
-import { readChallenge } from './describe.ts';
 import { Problem } from '../../core/errors.ts';
 import { challenges } from '../../models/challenges.ts';
-import { pickChanges, picks } from '../../models/picks.ts';
+import { pickChanges, picks, type PickRow } from '../../models/picks.ts';
 import { dailyProgress } from '../../models/progress.ts';
 import { localMember, type LocalMember } from '../accounts/users.ts';
 import { findMembership, requireMembership } from '../communities/standing.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { settleTrack } from '../progress/settle.ts';
+import { readChallenge } from './describe.ts';
 
-function findPick({ db, userId }: MemberContext, challengeId: string): PickChange | undefined {
+export function findPick({ db, userId }: MemberContext, challengeId: string): PickRow | undefined {
   return db
     .select()
     .from(picks)
@@ -98,7 +98,12 @@ function applyChange(
   if (!current || supersedes(change, current)) {
     ctx.db
       .insert(picks)
-      .values({ ...key, ...change, track: trackOf(challenge) })
+      .values({
+        ...key,
+        ...change,
+        track: trackOf(challenge),
+        position: sql`(select ifnull(max(position), 0) + 1 from picks where user_id = ${member.userId})`,
+      })
       .onConflictDoUpdate({ target: [picks.userId, picks.challengeId], set: change })
       .run();
     const joined = Number(change.added) - Number(current?.added ?? false);
@@ -137,12 +142,11 @@ export function removePick(ctx: MemberContext, challengeId: string, occurredAt?:
   applyChange(ctx, member, challenge, { at, on: dayOf(at, member.zone), added: false }, current);
 }
 
-export function removeCommunityPicks(ctx: MemberContext, communityId: string): void {
-  const added = ctx.db
-    .select({ id: challenges.id })
+export function picksIn({ db, userId }: MemberContext, communityId: string): { id: string; track: string }[] {
+  return db
+    .select({ id: challenges.id, track: picks.track })
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))
-    .where(and(eq(picks.userId, ctx.userId), eq(picks.added, true), eq(challenges.communityId, communityId)))
+    .where(and(eq(picks.userId, userId), eq(picks.added, true), eq(challenges.communityId, communityId)))
     .all();
-  for (const { id } of added) removePick(ctx, id);
 }

@@ -11,11 +11,11 @@ import { param, prepared } from '../../db/prepared.ts';
 import { codeBatches, giftCodes, NEVER } from '../../models/giftCodes.ts';
 import type { RewardRow } from '../../models/rewards.ts';
 import type { MemberContext, Store } from '../context.ts';
+import type { SealedCode, SealedFile, ThreadJob, ThreadReply } from './parseThread.ts';
 import { loadReward } from '../rewards/catalog.ts';
 import { reserveForWaiting } from '../rewards/pool.ts';
 import { codeDay, freshFrom } from '../rewards/stock.ts';
 import { recordAction } from '../rewards/trail.ts';
-import type { SealedCode, SealedFile, ThreadJob, ThreadReply } from './parseThread.ts';
 
 const CHUNK_CODES = 1000;
 const PARSE_TIMEOUT_MS = 30_000;

@@ -4,10 +4,10 @@ import type { Day } from '@fitness/domain/rules/days';
 import { mask } from '@fitness/domain/rules/giftCodes';
 import type { ImportReport } from '@fitness/domain/schemas/giftCodes';
 
+import { parseCodeFile, type ParsedFile, type ParseJob } from './parsing.ts';
 import { sealCode } from '../../core/codeSealing.ts';
 import { Problem } from '../../core/errors.ts';
 import { createVault } from '../../core/vault.ts';
-import { parseCodeFile, type ParsedFile, type ParseJob } from './parsing.ts';
 
 export type ThreadJob = ParseJob & { masterKey: Uint8Array };
 

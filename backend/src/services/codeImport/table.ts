@@ -4,8 +4,8 @@ import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 
-import { Problem } from '../../core/errors.ts';
 import { isHeadingRow } from './headings.ts';
+import { Problem } from '../../core/errors.ts';
 
 export interface Cell {
   text: string;

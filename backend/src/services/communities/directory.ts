@@ -1,4 +1,5 @@
 import type { Kind } from '@fitness/domain/rules/kinds';
+import { comparisonKey } from '@fitness/domain/rules/names';
 import type { Query } from '@fitness/domain/schemas/api';
 import type { Community } from '@fitness/domain/schemas/communities';
 import type { Page } from '@fitness/domain/schemas/fields';
@@ -42,21 +43,41 @@ export function readCommunity(ctx: MemberContext, communityId: string): Communit
   return found(selectCommunities(ctx, eq(communities.id, communityId))[0], 'community');
 }
 
-export function listCommunities(
+function pageOfCommunities(
   ctx: MemberContext,
-  { q, cursor }: Query<'GET /communities'>,
+  cursor: string | undefined,
+  filter: SQL | undefined,
 ): Page<Community> {
   const after = readCursor(cursor, position);
   const rows = selectCommunities(
     ctx,
-    and(
-      q ? sql`instr(comparison_key(${communities.name}), comparison_key(${q})) > 0` : undefined,
-      after && sql`(${communities.memberCount}, ${communities.id}) < (${after[0]}, ${after[1]})`,
-    ),
+    and(filter, after && sql`(${communities.memberCount}, ${communities.id}) < (${after[0]}, ${after[1]})`),
   );
   return toPage(
     rows,
     ({ memberCount, id }) => [memberCount, id],
     (row) => row,
+  );
+}
+
+/** A hidden community is listed only for operators, and for those who are in it. */
+export function listCommunities(
+  ctx: MemberContext,
+  { q, cursor }: Query<'GET /communities'>,
+): Page<Community> {
+  const visible =
+    ctx.role === 'admin' ? undefined : sql`(not ${communities.hidden} or ${memberships.status} != 'left')`;
+  return pageOfCommunities(
+    ctx,
+    cursor,
+    and(visible, q ? sql`instr(comparison_key(${communities.name}), ${comparisonKey(q)}) > 0` : undefined),
+  );
+}
+
+export function listJoined(ctx: MemberContext, { cursor }: Query<'GET /me/communities'>): Page<Community> {
+  return pageOfCommunities(
+    ctx,
+    cursor,
+    sql`${communities.id} in (select community_id from memberships where user_id = ${ctx.userId} and status != 'left')`,
   );
 }

@@ -20,6 +20,7 @@ const addedChallenges = prepared((db) =>
     .select({
       challenge: challengeColumns,
       membership: { status: memberships.status, expiresAt: memberships.expiresAt },
+      plan: { position: picks.position, weekdays: picks.weekdays, reminder: picks.reminder },
     })
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))
@@ -29,7 +30,7 @@ const addedChallenges = prepared((db) =>
       and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
     )
     .where(and(eq(picks.userId, param('userId')), eq(picks.added, true)))
-    .orderBy(picks.at)
+    .orderBy(picks.position)
     .prepare(),
 );
 
@@ -74,7 +75,8 @@ export function readToday(ctx: MemberContext): Today {
 
   const items = addedChallenges(db)
     .all(key)
-    .map(({ challenge, membership }): TodayItem => ({
+    .map(({ challenge, membership, plan }): TodayItem => ({
+      ...plan,
       ...describeProgress(
         progress.find(({ challengeId }) => challengeId === challenge.id),
         termsOn(challenge, date).goal,

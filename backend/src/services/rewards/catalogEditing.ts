@@ -4,6 +4,9 @@ import type { Body } from '@fitness/domain/schemas/api';
 import type { Reward } from '@fitness/domain/schemas/rewards';
 import { and, count, eq } from 'drizzle-orm';
 
+import { hasBatches } from './batches.ts';
+import { loadReward } from './catalog.ts';
+import { recordAction } from './trail.ts';
 import { clash, invalid, Problem } from '../../core/errors.ts';
 import { newId } from '../../core/ids.ts';
 import { cleanImage } from '../../core/images.ts';
@@ -11,9 +14,6 @@ import { isRepeat, requestHashOf } from '../../core/repeats.ts';
 import { rewards, type RewardRow } from '../../models/rewards.ts';
 import type { Context, MemberContext, Store } from '../context.ts';
 import { PICTURE_SIDE, savePicture } from '../pictures/pictures.ts';
-import { hasBatches } from './batches.ts';
-import { loadReward } from './catalog.ts';
-import { recordAction } from './trail.ts';
 
 type Change = Body<'PATCH /admin/rewards/:id'>;
 

@@ -5,14 +5,14 @@ import { EARNING_WINDOW_DAYS, earningRate } from '@fitness/domain/rules/saving';
 import type { Standing } from '@fitness/domain/schemas/rewards';
 import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
 
+import { loadReward } from './catalog.ts';
+import { isOn } from './switches.ts';
 import { param, prepared } from '../../db/prepared.ts';
 import type { UserRow } from '../../models/accounts.ts';
 import { redemptions } from '../../models/redemptions.ts';
 import { loadUser } from '../accounts/users.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { daysPaidAfter } from '../progress/activeDays.ts';
-import { loadReward } from './catalog.ts';
-import { isOn } from './switches.ts';
 
 const countedSince = prepared((db) =>
   db

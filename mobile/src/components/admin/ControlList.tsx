@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FiguresCard } from './FiguresCard';
 import { useControl, useExport, useFigures, useTrail } from '../../hooks/rewards/useOperator';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/dates';
@@ -14,7 +15,6 @@ import { Failure } from '../ui/Failure';
 import { PagedList } from '../ui/PagedList';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
-import { FiguresCard } from './FiguresCard';
 
 function entryCard({ actorName, action, subject, memberName, detail, at }: TrailEntry): ReactElement {
   const words = [

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { ImportPreview } from './ImportPreview';
 import { useCodeImport } from '../../hooks/rewards/useCodeImport';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
@@ -8,7 +9,6 @@ import { Failure } from '../ui/Failure';
 import { Field } from '../ui/Field';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { ImportPreview } from './ImportPreview';
 
 type Props = { rewardId: string };
 

@@ -1,6 +1,7 @@
 import { CODE_FIELDS, DATE_ORDERS, NO_COLUMN } from '@fitness/domain/rules/giftCodes';
 import type { ReactElement } from 'react';
 
+import { RefusedLines } from './RefusedLines';
 import type { CodeImport } from '../../hooks/rewards/useCodeImport';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/dates';
@@ -13,7 +14,6 @@ import { MenuChip } from '../ui/MenuChip';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { RefusedLines } from './RefusedLines';
 
 type Props = { importer: CodeImport; draft: NonNullable<CodeImport['draft']>; onImported: () => void };
 

@@ -2,6 +2,8 @@ import { toggled } from '@fitness/domain/rules/lists';
 import { MAX_BULK, QUEUE_VIEWS, type QueueView } from '@fitness/domain/schemas/queue';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { BulkDock } from './BulkDock';
+import { RequestCard } from './RequestCard';
 import { useFigures, useQueue } from '../../hooks/rewards/useOperator';
 import { useDebounced } from '../../hooks/useDebounced';
 import { t } from '../../i18n';
@@ -12,8 +14,6 @@ import { FigureCard } from '../ui/FigureCard';
 import { PagedList } from '../ui/PagedList';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
-import { BulkDock } from './BulkDock';
-import { RequestCard } from './RequestCard';
 
 export function QueueList({ children }: PropsWithChildren): ReactElement {
   const [view, setView] = useState<QueueView>('pending');

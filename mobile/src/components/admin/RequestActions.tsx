@@ -2,6 +2,7 @@ import { hasOpenProblem } from '@fitness/domain/rules/timeline';
 import type { QueuedRequest } from '@fitness/domain/schemas/queue';
 import { useState, type ReactElement } from 'react';
 
+import { CodeSheet } from './CodeSheet';
 import { useDecision } from '../../hooks/rewards/useOperator';
 import { t } from '../../i18n';
 import { announce } from '../../services/toasts';
@@ -10,7 +11,6 @@ import { Failure } from '../ui/Failure';
 import { IconButton } from '../ui/IconButton';
 import { PromptSheet } from '../ui/PromptSheet';
 import { Row } from '../ui/Row';
-import { CodeSheet } from './CodeSheet';
 
 type Props = { request: QueuedRequest };
 

@@ -3,6 +3,8 @@ import type { QueuedRequest } from '@fitness/domain/schemas/queue';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RequestActions } from './RequestActions';
+import { RequestSignals } from './RequestSignals';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/dates';
 import { colors } from '../../theme/tokens';
@@ -12,8 +14,6 @@ import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { RequestActions } from './RequestActions';
-import { RequestSignals } from './RequestSignals';
 
 type Props = { request: QueuedRequest; selected: boolean; onSelect: () => void };
 

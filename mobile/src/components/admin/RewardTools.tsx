@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { RewardForm } from './RewardForm';
 import { useCatalogChange, useOneReward } from '../../hooks/rewards/useOperator';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { t } from '../../i18n';
@@ -10,7 +11,6 @@ import { Card } from '../ui/Card';
 import { Failure } from '../ui/Failure';
 import { Row } from '../ui/Row';
 import { Unloaded } from '../ui/Unloaded';
-import { RewardForm } from './RewardForm';
 
 type Props = { id: string };
 

@@ -1,49 +1,68 @@
-import type { Day } from '@fitness/domain/rules/days';
+import { trackOf } from '@fitness/domain/rules/kinds';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
+import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/dates';
+import { countedIn, describeFit } from '../../i18n/fit';
 import { kindLooks } from '../../theme/kinds';
-import { accents, colors } from '../../theme/tokens';
+import { accents, colors, space } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+import { AddControl } from './AddControl';
+import { ChallengePills } from './ChallengePills';
 
-type Props = { challenge: Challenge; added: boolean; canAdd: boolean; date: Day | undefined };
+type Props = { challenge: Challenge; choosing: Choosing; reason?: string; onDismiss?: () => void };
 
-export function ChallengeCard({ challenge, added, canAdd, date }: Props): ReactElement {
-  const { add, remove } = useChallengeActions(challenge);
-  const { title, goal, unit, startDate } = challenge;
+export function ChallengeCard({ challenge, choosing, reason, onDismiss }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { id, title, goal, unit, kind, communityName, participantCount } = challenge;
+  const sibling = choosing.today.challenges.find(
+    (item) => item.challengeId !== id && trackOf(item.challenge) === trackOf(challenge),
+  );
+  const note = `${t('challenges.daily', { goal, counted: unit })}\n${communityName} · ${t('choosing.takingPart', { count: participantCount })}`;
   return (
-    <Card>
-      <Headline
-        {...kindLooks[challenge.kind]}
-        title={title}
-        note={t('challenges.daily', { goal, counted: unit })}
-      >
-        {added && (
-          <IconButton
-            icon="checkmark"
-            label={t('challenges.removeNamed', { title })}
-            ink={colors.onColor}
-            ground={accents.green.text}
-            onPress={remove}
-          />
-        )}
-        {!added && canAdd && <IconButton icon="add" label={t('challenges.add', { title })} onPress={add} />}
-      </Headline>
-      <Row wrap>
-        <Pill accent="indigo" label={t('common.xp', { count: challenge.xpReward })} />
-        <Pill accent="amber" label={t('common.coins', { count: challenge.coinReward })} />
-        <Pill accent="grey" label={t(`sources.${challenge.source}`)} />
-        {date && date < startDate && (
-          <Pill accent="grey" label={t('challenges.starts', { date: formatDay(startDate) })} />
-        )}
+    <Card style={styles.card}>
+      <Row>
+        <Tappable style={styles.wide} onPress={() => navigation.navigate('Challenge', { id })}>
+          <Headline {...kindLooks[kind]} title={title} note={note} />
+        </Tappable>
+        <AddControl challenge={challenge} choosing={choosing} />
       </Row>
+      {reason ? (
+        <Row style={styles.reason}>
+          <Icon name="sparkles" size={16} color={accents.violet.bright} />
+          <Text variant="note" color={colors.text} style={styles.wide}>
+            {reason}
+          </Text>
+          {onDismiss && (
+            <IconButton
+              icon="close"
+              label={t('choosing.dismiss', { title })}
+              ink={colors.muted}
+              ground={colors.card}
+              onPress={onDismiss}
+            />
+          )}
+        </Row>
+      ) : (
+        choosing.habits && <Text variant="note">{describeFit(challenge, choosing.habits)}</Text>
+      )}
+      {sibling && (
+        <Text variant="note">
+          {t('choosing.overlaps', { counted: countedIn(challenge), title: sibling.challenge.title })}
+        </Text>
+      )}
+      <ChallengePills challenge={challenge} choosing={choosing} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.sm }, wide: { flex: 1 }, reason: { gap: space.sm } });

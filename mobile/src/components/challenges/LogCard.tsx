@@ -5,7 +5,7 @@ import type { Log } from '@fitness/domain/schemas/progress';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
+import { useLogging } from '../../hooks/progress/useLogging';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/dates';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ import { Text } from '../ui/Text';
 type Props = { challenge: Challenge; logs: Log[] };
 
 export function LogCard({ challenge, logs }: Props): ReactElement {
-  const actions = useChallengeActions(challenge);
+  const actions = useLogging(challenge);
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const { unit } = challenge;
@@ -55,7 +55,7 @@ export function LogCard({ challenge, logs }: Props): ReactElement {
             <Text variant="label">{t('challenges.amount', { value: log.value, counted: unit })}</Text>
             <Text variant="note">{formatInstant(log.occurredAt)}</Text>
           </View>
-          <Button look="plain" label={t('challenges.undo')} onPress={() => actions.undo(log)} />
+          <Button look="plain" label={t('common.undo')} onPress={() => actions.undo(log)} />
         </Row>
       ))}
     </Card>

@@ -1,14 +1,14 @@
 import { LEDGER_REASONS, type LedgerReason } from '@fitness/domain/schemas/coins';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { LedgerCard } from './LedgerCard';
+import { MonthsCard } from './MonthsCard';
 import { useLedger } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
 import { Blank } from '../ui/Blank';
 import { ChipRow } from '../ui/ChipRow';
 import { Choices } from '../ui/Choices';
 import { PagedList } from '../ui/PagedList';
-import { LedgerCard } from './LedgerCard';
-import { MonthsCard } from './MonthsCard';
 
 export function StatementList({ children }: PropsWithChildren): ReactElement {
   const [reason, setReason] = useState<LedgerReason | null>(null);

@@ -3,6 +3,7 @@ import type { Community } from '@fitness/domain/schemas/communities';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { t } from '../../i18n';
+import { monthlyPrice } from '../../i18n/money';
 import { kindLooks } from '../../theme/kinds';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
@@ -14,10 +15,7 @@ type Props = PropsWithChildren<{ community: Community; onPress?: () => void }>;
 
 export function CommunityCard({ community, onPress, children }: Props): ReactElement {
   const { name, creatorName, memberCount, priceTier, kinds, description } = community;
-  const price =
-    priceTier === 'free'
-      ? t('communities.free')
-      : t('communities.monthly', { price: MEMBERSHIP_CENTS[priceTier] / 100 });
+  const price = priceTier === 'free' ? t('communities.free') : monthlyPrice(MEMBERSHIP_CENTS[priceTier]);
   return (
     <Card onPress={onPress}>
       <Headline

@@ -1,32 +1,48 @@
 import type { Community } from '@fitness/domain/schemas/communities';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { useJoin, useLeave } from '../../hooks/communities/useCommunities';
+import { useLeave } from '../../hooks/communities/useCommunities';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { Joiner } from './Joiner';
 
 type Props = { community: Community; addedTitles: string[] };
 
 export function MembershipButton({ community, addedTitles }: Props): ReactElement {
-  const join = useJoin();
+  const navigation = useNavigation();
   const leave = useLeave();
   const [asking, setAsking] = useState(false);
   const params = { id: community.id };
 
   if (community.membership !== 'active') {
+    const isRenewal = community.membership === 'lapsed';
     return (
-      <>
-        {join.error && <Notice text={join.error.message} />}
-        <Button label={t('communities.join')} busy={join.isPending} onPress={() => join.mutate({ params })} />
-      </>
+      <Joiner
+        community={community}
+        onJoined={() =>
+          isRenewal || navigation.navigate('Picker', { communityId: community.id, starter: 'yes' })
+        }
+      >
+        {(control) => (
+          <Button {...control} label={t(isRenewal ? 'choosing.states.renew' : 'communities.join')} />
+        )}
+      </Joiner>
     );
   }
   return (
     <>
-      <Button look="soft" label={t('communities.leave')} onPress={() => setAsking(true)} />
+      <Row>
+        <Button grow look="soft" label={t('communities.leave')} onPress={() => setAsking(true)} />
+        <Button
+          grow
+          label={t('choosing.title')}
+          onPress={() => navigation.navigate('Picker', { communityId: community.id })}
+        />
+      </Row>
       {asking && (
         <ConfirmSheet
           title={t('communities.leaveTitle', { name: community.name })}

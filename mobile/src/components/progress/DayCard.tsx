@@ -1,3 +1,4 @@
+import { isOnDay } from '@fitness/domain/rules/dayPlan';
 import { levelProgress } from '@fitness/domain/rules/level';
 import type { User } from '@fitness/domain/schemas/accounts';
 import type { Today } from '@fitness/domain/schemas/progress';
@@ -18,7 +19,8 @@ type Props = { today: Today; user: User };
 
 export function DayCard({ today, user }: Props): ReactElement {
   const { level, fraction, xpToNext } = levelProgress(user.xp);
-  const done = today.challenges.filter(({ completed }) => completed).length;
+  const due = today.challenges.filter((item) => isOnDay(item, today.date));
+  const done = due.filter(({ completed }) => completed).length;
   const ink = accents.amber.text;
   return (
     <Card style={styles.card}>
@@ -28,9 +30,9 @@ export function DayCard({ today, user }: Props): ReactElement {
           <Text variant="heading" color={ink}>
             {formatDay(today.date, { weekday: 'long', day: 'numeric', month: 'short' })}
           </Text>
-          {today.challenges.length > 0 && (
+          {due.length > 0 && (
             <Text variant="note" color={ink}>
-              {t('today.done', { done, total: today.challenges.length })}
+              {t('today.done', { done, total: due.length })}
             </Text>
           )}
         </View>

@@ -1,11 +1,12 @@
-import { coinsUnderCap, termsOn } from '@fitness/domain/rules/completion';
+import { coinsUnderCap, isRunning, termsOn } from '@fitness/domain/rules/completion';
+import { phaseOf, termsChangeOf } from '@fitness/domain/rules/dayPlan';
 import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { t } from '../../i18n';
-import { formatDay } from '../../i18n/dates';
 import { kindLooks } from '../../theme/kinds';
 import { accents, colors } from '../../theme/tokens';
+import { PhasePill } from '../challenges/PhasePill';
 import { Bar } from '../ui/Bar';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
@@ -19,10 +20,6 @@ function statusOf(
   { challenge, completed, challengeId }: TodayItem,
   today: Today,
 ): ComponentProps<typeof Pill> {
-  if (today.date < challenge.startDate)
-    return { accent: 'grey', label: t('challenges.starts', { date: formatDay(challenge.startDate) }) };
-  if (challenge.endDate && challenge.endDate < today.date)
-    return { accent: 'grey', label: t('challenges.ended', { date: formatDay(challenge.endDate) }) };
   if (today.paidChallengeIds.includes(challengeId))
     return { accent: 'green', icon: 'checkmark', label: t('challenges.done') };
   if (completed) return { accent: 'amber', icon: 'time', label: t('challenges.waiting') };
@@ -33,10 +30,13 @@ function statusOf(
 export function GoalCard({ item, today, onPress }: Props): ReactElement {
   const { challenge, value, goal } = item;
   const look = kindLooks[challenge.kind];
+  const phase = <PhasePill challenge={challenge} date={today.date} />;
+  const isEnding = phaseOf(challenge, today.date).name === 'endingSoon';
+  const isChanged = termsChangeOf(challenge, today.date) !== null;
   return (
     <Card onPress={onPress}>
       <Headline {...look} title={challenge.title} note={challenge.communityName}>
-        <Pill {...statusOf(item, today)} />
+        {isRunning(challenge, today.date) ? <Pill {...statusOf(item, today)} /> : phase}
       </Headline>
       <Row spread>
         <Text variant="note" color={colors.text}>
@@ -48,6 +48,12 @@ export function GoalCard({ item, today, onPress }: Props): ReactElement {
         >{`${Math.min(100, Math.floor((value * 100) / goal))}%`}</Text>
       </Row>
       <Bar fraction={value / goal} accent={look.accent} label={challenge.title} />
+      {(isEnding || isChanged) && (
+        <Row wrap>
+          {isEnding && phase}
+          {isChanged && <Pill accent="indigo" icon="create" label={t('choosing.states.changed')} />}
+        </Row>
+      )}
     </Card>
   );
 }

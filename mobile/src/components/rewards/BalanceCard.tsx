@@ -2,12 +2,12 @@ import { WEEKLY_REDEMPTIONS } from '@fitness/domain/rules/eligibility';
 import type { Standing } from '@fitness/domain/schemas/rewards';
 import type { ReactElement } from 'react';
 
+import { SavingGoal } from './SavingGoal';
 import { t } from '../../i18n';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
-import { SavingGoal } from './SavingGoal';
 
 type Props = { standing: Standing };
 

@@ -3,6 +3,9 @@ import type { Standing } from '@fitness/domain/schemas/rewards';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BalanceCard } from './BalanceCard';
+import { CountryChip } from './CountryChip';
+import { ShelfCard } from './ShelfCard';
 import { useCatalog } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
 import { space } from '../../theme/tokens';
@@ -15,9 +18,6 @@ import { MenuChip } from '../ui/MenuChip';
 import { PagedList } from '../ui/PagedList';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
-import { BalanceCard } from './BalanceCard';
-import { CountryChip } from './CountryChip';
-import { ShelfCard } from './ShelfCard';
 
 type Props = PropsWithChildren<{ standing: Standing }>;
 

@@ -4,6 +4,9 @@ import { hasOpenProblem } from '@fitness/domain/rules/timeline';
 import type { Redemption } from '@fitness/domain/schemas/rewards';
 import type { ReactElement } from 'react';
 
+import { CodePanel } from './CodePanel';
+import { RedemptionActions } from './RedemptionActions';
+import { Timeline } from './Timeline';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/dates';
 import { categoryLooks } from '../../theme/kinds';
@@ -12,9 +15,6 @@ import { Headline } from '../ui/Headline';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { CodePanel } from './CodePanel';
-import { RedemptionActions } from './RedemptionActions';
-import { Timeline } from './Timeline';
 
 type Props = { redemption: Redemption; today: Day };
 

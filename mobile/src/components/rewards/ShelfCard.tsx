@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RewardArt } from './RewardArt';
 import { t } from '../../i18n';
 import { faceValueOf } from '../../i18n/money';
 import { reasonAgainst } from '../../i18n/obstacles';
@@ -14,7 +15,6 @@ import { Card } from '../ui/Card';
 import { CoinPill } from '../ui/CoinPill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { RewardArt } from './RewardArt';
 
 type Props = { shelf: Shelf; standing: Standing };
 

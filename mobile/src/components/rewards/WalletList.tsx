@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { RedemptionCard } from './RedemptionCard';
 import { useToday } from '../../hooks/progress/useToday';
 import { useWallet } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
 import { Blank } from '../ui/Blank';
 import { PagedList } from '../ui/PagedList';
-import { RedemptionCard } from './RedemptionCard';
 
 export function WalletList({ children }: PropsWithChildren): ReactElement {
   const requests = useWallet();

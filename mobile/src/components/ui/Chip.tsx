@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { colors, radius, space } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
+import type { IconName } from '../../theme/kinds';
+import { colors, radius, space } from '../../theme/tokens';
 
 type Props = TappableProps & { label: string; chosen: boolean; icon?: IconName };
 

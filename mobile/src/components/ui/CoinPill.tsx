@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { t } from '../../i18n';
 import { Pill } from './Pill';
+import { t } from '../../i18n';
 
 type Props = { coins: number };
 

@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 type Props = PlotProps & { axis: string[] };
 
+const PLOT_HEIGHT = 130;
 const Plot = lazy(async () => ({ default: (await import('./ColumnPlot')).ColumnPlot }));
 
 /** A bar chart, with `axis` spread below it. The chart library loads on demand. */
@@ -16,7 +17,7 @@ export function Columns({ axis, ...plot }: Props): ReactElement {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View style={styles.plot}>
-        <Suspense>{width > 0 && <Plot {...plot} width={width} />}</Suspense>
+        <Suspense>{width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}</Suspense>
       </View>
       <Row
         style={[
@@ -34,4 +35,7 @@ export function Columns({ axis, ...plot }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ plot: { minHeight: 130 }, axis: { gap: 0, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  plot: { minHeight: PLOT_HEIGHT },
+  axis: { gap: 0, paddingHorizontal: space.md },
+});

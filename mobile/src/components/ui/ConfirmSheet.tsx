@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { t } from '../../i18n';
 import { Button } from './Button';
 import { Failure } from './Failure';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
+import { t } from '../../i18n';
 
 type Props = PropsWithChildren<{
   title: string;

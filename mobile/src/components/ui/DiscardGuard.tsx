@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { t } from '../../i18n';
 import { ConfirmSheet } from './ConfirmSheet';
+import { t } from '../../i18n';
 
 type Props = { unsaved: boolean };
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { colors, radius, space } from '../../theme/tokens';
 import { Text } from './Text';
+import { colors, radius, space } from '../../theme/tokens';
 
 export type FieldProps = Omit<TextInputProps, 'label' | 'error'> & {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Notice } from './Notice';
 import { useOnline } from '../../hooks/useApi';
 import { t } from '../../i18n';
-import { Notice } from './Notice';
 
 export function OfflineNotice(): ReactElement | null {
   return useOnline() ? null : <Notice accent="grey" icon="cloud-offline" text={t('common.offline')} />;

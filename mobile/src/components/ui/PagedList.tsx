@@ -3,10 +3,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
-import { space } from '../../theme/tokens';
 import { Failure } from './Failure';
 import { Unloaded } from './Unloaded';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
+import { space } from '../../theme/tokens';
 
 /** A query's result, paged or whole. */
 export interface ListSource<Item> {

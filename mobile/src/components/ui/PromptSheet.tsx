@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import { t } from '../../i18n';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Field } from './Field';
+import { t } from '../../i18n';
 
 type Props = Omit<ComponentProps<typeof ConfirmSheet>, 'onConfirm'> & {
   label: string;

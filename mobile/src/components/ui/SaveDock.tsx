@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { t } from '../../i18n';
 import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
 import { Dock } from './Dock';
 import { Failure } from './Failure';
 import { Notice } from './Notice';
+import { t } from '../../i18n';
 
 type Props = {
   status: { isPending: boolean; isSuccess: boolean; error: Error | null };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radius, space } from '../../theme/tokens';
 import { Card } from './Card';
 import { Chip } from './Chip';
+import { colors, radius, space } from '../../theme/tokens';
 
 type Props<Value> = {
   values: readonly Value[];

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accents, colors, radius } from '../../theme/tokens';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { accents, colors, radius } from '../../theme/tokens';
 
 type Props = { label: string; on: boolean; busy?: boolean; onChange: (on: boolean) => void };
 

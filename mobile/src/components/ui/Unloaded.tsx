@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { t } from '../../i18n';
 import { Blank } from './Blank';
 import { Button } from './Button';
 import { Spinner } from './Spinner';
+import { t } from '../../i18n';
 
 type Props = { query: { error: Error | null; isPaused: boolean; refetch: () => unknown } };
 

@@ -1,55 +1,70 @@
-import { trackOf } from '@fitness/domain/rules/kinds';
+import type { Instant } from '@fitness/domain/rules/days';
+import type { Plan } from '@fitness/domain/rules/pickList';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
-import type { Log } from '@fitness/domain/schemas/progress';
-import { randomUUID } from 'expo-crypto';
+import type { TodayItem } from '@fitness/domain/schemas/progress';
 
 import { t } from '../../i18n';
+import { changeTime } from '../../services/clock';
+import { offerUndo } from '../../services/toasts';
 import { useQueueWrite } from '../progress/useOutbox';
 
 /** Each works offline, and resolves to whether it was stored. */
 interface ChallengeActions {
-  add(): Promise<boolean>;
-  remove(): Promise<boolean>;
-  log(value: number): Promise<boolean>;
-  undo(log: Log): Promise<boolean>;
+  /** `plan` shows the place, days and reminder that the server will restore. */
+  add(challenge: Challenge, plan?: Plan): Promise<boolean>;
+  remove(item: TodayItem): Promise<boolean>;
+  swap(challengeId: string, challenge: Challenge): Promise<boolean>;
+  plan(challenge: Challenge, plan: Partial<Omit<Plan, 'position'>>): Promise<boolean>;
+  order(challengeIds: string[]): Promise<boolean>;
 }
 
-const timestamp = (): { occurredAt: string } => ({ occurredAt: new Date().toISOString() });
-
-export function useChallengeActions(challenge: Challenge): ChallengeActions {
+export function useChallengeActions(): ChallengeActions {
   const queue = useQueueWrite();
-  const { id: challengeId, title, kind, unit } = challenge;
-  const params = { challengeId };
+  const stamp = (): { occurredAt: Instant } => ({ occurredAt: changeTime() });
+  const add: ChallengeActions['add'] = (challenge, plan) =>
+    queue({
+      route: 'PUT /me/challenges/:challengeId',
+      sent: { params: { challengeId: challenge.id }, body: stamp() },
+      label: t('outbox.add', challenge),
+      change: { type: 'add', challenge, plan },
+    });
+
   return {
-    add: () =>
-      queue({
-        route: 'PUT /me/challenges/:challengeId',
-        sent: { params, body: timestamp() },
-        label: t('outbox.add', { title }),
-        change: { type: 'add', challenge },
-      }),
-    remove: () =>
-      queue({
+    add,
+    async remove({ challenge, challengeId, position, weekdays, reminder }) {
+      const stored = await queue({
         route: 'DELETE /me/challenges/:challengeId',
-        sent: { params, body: timestamp() },
-        label: t('outbox.remove', { title }),
+        sent: { params: { challengeId }, body: stamp() },
+        label: t('outbox.remove', challenge),
         change: { type: 'remove', challengeId },
-      }),
-    log(value) {
-      const record = { clientId: randomUUID(), source: 'manual', value, ...timestamp() } as const;
-      return queue({
-        route: 'POST /progress',
-        sent: { body: { ...record, kind, challengeId: kind === 'custom' ? challengeId : undefined } },
-        label: t('challenges.amount', { value, counted: unit }),
-        change: { type: 'log', log: { ...record, track: trackOf(challenge), undone: false } },
       });
+      if (stored)
+        offerUndo(
+          t('choosing.manage.removed', challenge),
+          () => void add(challenge, { position, weekdays, reminder }),
+        );
+      return stored;
     },
-    undo: ({ clientId, value }) =>
+    swap: (challengeId, challenge) =>
       queue({
-        route: 'DELETE /progress/:clientId',
-        sent: { params: { clientId } },
-        label: t('outbox.undo', { amount: t('challenges.amount', { value, counted: unit }) }),
-        change: { type: 'undo', clientId },
+        route: 'POST /me/challenges/:challengeId/swap',
+        sent: { params: { challengeId }, body: { to: challenge.id, ...stamp() } },
+        label: t('choosing.advice.swap', challenge),
+        change: { type: 'swap', challengeId, challenge },
+      }),
+    plan: ({ id: challengeId, title }, plan) =>
+      queue({
+        route: 'PATCH /me/challenges/:challengeId',
+        sent: { params: { challengeId }, body: { ...plan, ...stamp() } },
+        label: t('outbox.plan', { title }),
+        change: { type: 'plan', challengeId, plan },
+      }),
+    order: (challengeIds) =>
+      queue({
+        route: 'PUT /me/challenge-order',
+        sent: { body: { challengeIds, ...stamp() } },
+        label: t('outbox.order'),
+        change: { type: 'order', challengeIds },
       }),
   };
 }

@@ -3,10 +3,10 @@ import type { ImportOptions, ImportReport } from '@fitness/domain/schemas/giftCo
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useCatalogChange } from './useOperator';
 import { t } from '../../i18n';
 import { pickDocument } from '../../services/device/pickers';
 import { announce } from '../../services/toasts';
-import { useCatalogChange } from './useOperator';
 
 interface Draft {
   name: string;

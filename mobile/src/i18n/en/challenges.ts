@@ -7,22 +7,18 @@ export const challenges = {
   waiting: 'Waiting to sync',
   log: 'Log',
   logLabel: 'Add {{counted}}',
-  undo: 'Undo',
-  logs: "Today's logs",
+
   add: 'Add {{title}}',
   remove: 'Remove',
   removeNamed: 'Remove {{title}}',
-  removeTitle: 'Remove {{title}}?',
-  removeHelp: 'Your history and what you earned stay.',
+
   goal: 'Goal',
   source: 'Source',
-  reward: 'Reward',
+
   starts: 'Starts {{date}}',
   ended: 'Ended {{date}}',
   noTracker: "This version of the app can't record this kind yet.",
   history: 'Last 30 days',
   met_one: 'You met the goal on {{count}} day',
   met_other: 'You met the goal on {{count}} days',
-  notAdded: 'This challenge is not on your Today',
-  toToday: 'Go to Today',
 } as const;

@@ -17,6 +17,11 @@ export const common = {
   coins_other: '{{count, number}} coins',
   required: 'This is required',
   all: 'All',
+  off: 'Off',
+  undo: 'Undo',
+  time: 'Time, such as 18:30 or 6:30 pm',
+  notATime: 'Enter a time, such as 18:30',
+  turnOff: 'Turn off',
   save: 'Save',
   saved: 'Saved',
   checkFields: 'Some fields need a change. They are marked in red.',
@@ -56,7 +61,7 @@ export const kinds = {
 } as const;
 
 export const sources = {
-  health: 'Typed in, or health data',
+  health: 'Health data',
   gps: 'GPS',
   camera: 'Push-up counter',
   food: 'Food log',
@@ -72,4 +77,6 @@ export const outbox = {
   add: 'Add {{title}}',
   remove: 'Remove {{title}}',
   undo: 'Undo {{amount}}',
+  plan: 'Days and reminder of {{title}}',
+  order: 'The order of your challenges',
 } as const;

@@ -7,7 +7,7 @@ export const communities = {
   members_one: '{{count, number}} member',
   members_other: '{{count, number}} members',
   free: 'Free',
-  monthly: '{{price, currency(USD)}} a month',
+
   joined: 'Joined',
   none: 'No communities found',
   noneHelp: 'Try other words, or come back when creators have started some.',
@@ -17,6 +17,6 @@ export const communities = {
   leaveHelp: 'Your history and what you earned stay.',
   leaveLoses: 'These leave Today: {{titles}}.',
   challenges: 'Challenges',
-  joinFirst: 'Join to add these to your day.',
+
   noChallenges: 'No challenges yet',
 } as const;

@@ -1,8 +1,11 @@
 import { accounts } from './accounts';
 import { admin } from './admin';
+import { billing } from './billing';
 import { challenges } from './challenges';
+import { choosing } from './choosing';
 import { common, kinds, outbox, sources, tabs } from './common';
 import { communities } from './communities';
+import { permissions } from './permissions';
 import { coins, rewards, wallet } from './rewards';
 import { today } from './today';
 
@@ -10,7 +13,10 @@ import { today } from './today';
 export const en = {
   accounts,
   admin,
+  billing,
   challenges,
+  choosing,
+  permissions,
   coins,
   common,
   communities,

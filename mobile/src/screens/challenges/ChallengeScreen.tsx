@@ -1,61 +1,69 @@
-import { termsOn } from '@fitness/domain/rules/completion';
+import { addedItems, phaseOf } from '@fitness/domain/rules/dayPlan';
 import { takesManualLogs } from '@fitness/domain/rules/kinds';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AddControl } from '../../components/challenges/AddControl';
+import { ChallengeFacts } from '../../components/challenges/ChallengeFacts';
 import { HistoryCard } from '../../components/challenges/HistoryCard';
 import { LogCard } from '../../components/challenges/LogCard';
-import { RemoveButton } from '../../components/challenges/RemoveButton';
+import { PlanCard } from '../../components/challenges/PlanCard';
+import { Preview } from '../../components/challenges/Preview';
+import { StateNotes } from '../../components/challenges/StateNotes';
 import { GoalCard } from '../../components/progress/GoalCard';
 import { SyncNotice } from '../../components/progress/SyncNotice';
-import { Blank } from '../../components/ui/Blank';
-import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Fact } from '../../components/ui/Fact';
+import { Dock } from '../../components/ui/Dock';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Unloaded } from '../../components/ui/Unloaded';
-import { useToday } from '../../hooks/progress/useToday';
+import { useChallenge, useChoosing, useStoredChallenges } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
 
 type Props = { route: { params: { id: string } } };
 
-export function ChallengeScreen({ route }: Props): ReactElement {
-  const navigation = useNavigation();
-  const { query, today } = useToday();
-  if (!today) return <Unloaded query={query} />;
+/** A challenge's preview until it is added, and its detail afterwards. */
+export function ChallengeScreen({
+  route: {
+    params: { id },
+  },
+}: Props): ReactElement {
+  const { query, choosing } = useChoosing();
+  const detail = useChallenge(id);
+  const stored = useStoredChallenges().data?.find((other) => other.id === id);
+  if (!choosing) return <Unloaded query={query} />;
 
-  const toToday = (): void => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-  const item = [...today.challenges, ...today.inactive].find(
-    ({ challengeId }) => challengeId === route.params.id,
-  );
+  const { today } = choosing;
+  const item = addedItems(today).find(({ challengeId }) => challengeId === id);
+  const challenge = item?.challenge ?? detail.data ?? stored;
+  if (!challenge) return <Unloaded query={detail} />;
+
+  const facts = <ChallengeFacts challenge={challenge} today={today} finishRate={detail.data?.finishRate} />;
+  const control = <AddControl wide challenge={challenge} choosing={choosing} />;
   if (!item) {
     return (
-      <Blank icon="list-outline" title={t('challenges.notAdded')}>
-        <Button label={t('challenges.toToday')} onPress={toToday} />
-      </Blank>
+      <>
+        <Screen>
+          <Preview challenge={challenge} choosing={choosing} />
+          {facts}
+        </Screen>
+        {phaseOf(challenge, today.date).name !== 'ended' && <Dock>{control}</Dock>}
+      </>
     );
   }
 
-  const { challenge, goal } = item;
-  const { xpReward, coinReward } = termsOn(challenge, today.date);
-  const isManual = takesManualLogs(challenge.kind);
+  const isActive = today.challenges.includes(item);
   return (
     <Screen>
       <SyncNotice />
       <GoalCard item={item} today={today} />
-      {isManual && today.challenges.includes(item) && <LogCard challenge={challenge} logs={today.logs} />}
-      {!isManual && <Notice accent="grey" icon="information-circle" text={t('challenges.noTracker')} />}
+      <StateNotes challenge={challenge} date={today.date} lapsed={item.lapsed} />
+      {isActive && takesManualLogs(challenge.kind) && <LogCard challenge={challenge} logs={today.logs} />}
+      {!takesManualLogs(challenge.kind) && (
+        <Notice accent="grey" icon="information-circle" text={t('challenges.noTracker')} />
+      )}
       <HistoryCard challenge={challenge} />
-      <Card>
-        <Fact label={t('challenges.goal')} value={t('challenges.daily', { goal, counted: challenge.unit })} />
-        <Fact label={t('challenges.source')} value={t(`sources.${challenge.source}`)} />
-        <Fact
-          label={t('challenges.reward')}
-          value={`${t('common.xp', { count: xpReward })} · ${t('common.coins', { count: coinReward })}`}
-        />
-      </Card>
-      <RemoveButton challenge={challenge} onRemoved={toToday} />
+      <PlanCard item={item} />
+      {facts}
+      {control}
     </Screen>
   );
 }

@@ -1,53 +1,37 @@
+import { addedItems } from '@fitness/domain/rules/dayPlan';
 import type { ReactElement } from 'react';
 
 import { CommunityControls } from '../../components/admin/CommunityControls';
-import { ChallengeCard } from '../../components/challenges/ChallengeCard';
 import { CommunityCard } from '../../components/communities/CommunityCard';
+import { CommunityChallenges } from '../../components/communities/CommunityChallenges';
 import { MembershipButton } from '../../components/communities/MembershipButton';
 import { SyncNotice } from '../../components/progress/SyncNotice';
-import { Blank } from '../../components/ui/Blank';
-import { PagedList } from '../../components/ui/PagedList';
-import { Text } from '../../components/ui/Text';
 import { Unloaded } from '../../components/ui/Unloaded';
 import { useProfile } from '../../hooks/accounts/useProfile';
-import { useCommunity, useCommunityChallenges } from '../../hooks/communities/useCommunities';
-import { useToday } from '../../hooks/progress/useToday';
-import { t } from '../../i18n';
+import { useChoosing } from '../../hooks/challenges/useChoosing';
+import { useCommunity } from '../../hooks/communities/useCommunities';
 
 type Props = { route: { params: { id: string } } };
 
-export function CommunityScreen({ route }: Props): ReactElement {
-  const { id } = route.params;
-  const community = useCommunity(id);
-  const challenges = useCommunityChallenges(id);
-  const { today } = useToday();
-  const role = useProfile().data?.role;
-  if (!community.data) return <Unloaded query={community} />;
+export function CommunityScreen({
+  route: {
+    params: { id },
+  },
+}: Props): ReactElement {
+  const detail = useCommunity(id);
+  const { query, choosing } = useChoosing();
+  const user = useProfile().data;
+  const community = detail.data ?? choosing?.joined?.find((other) => other.id === id);
+  if (!community || !choosing) return <Unloaded query={choosing ? detail : query} />;
 
-  const isMember = community.data.membership === 'active';
-  const added = [...(today?.challenges ?? []), ...(today?.inactive ?? [])]
-    .map(({ challenge }) => challenge)
-    .filter(({ communityId }) => communityId === id);
+  const added = addedItems(choosing.today).filter(({ challenge }) => challenge.communityId === id);
   return (
-    <PagedList
-      pages={challenges}
-      blank={<Blank icon="list-outline" title={t('communities.noChallenges')} />}
-      render={(challenge) => (
-        <ChallengeCard
-          challenge={challenge}
-          date={today?.date}
-          canAdd={isMember}
-          added={added.some((other) => other.id === challenge.id)}
-        />
-      )}
-    >
+    <CommunityChallenges communityId={id} choosing={choosing}>
       <SyncNotice />
-      <CommunityCard community={community.data}>
-        <MembershipButton community={community.data} addedTitles={added.map(({ title }) => title)} />
+      <CommunityCard community={community}>
+        <MembershipButton community={community} addedTitles={added.map(({ challenge }) => challenge.title)} />
       </CommunityCard>
-      {role === 'admin' && <CommunityControls community={community.data} />}
-      <Text variant="heading">{t('communities.challenges')}</Text>
-      {!isMember && <Text variant="note">{t('communities.joinFirst')}</Text>}
-    </PagedList>
+      {user?.role === 'admin' && <CommunityControls community={community} />}
+    </CommunityChallenges>
   );
 }

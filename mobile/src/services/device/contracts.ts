@@ -23,3 +23,11 @@ export interface Files {
   /** Offers a file to keep: a download in a browser, the share sheet on a phone. */
   offer(name: string, bytes: Uint8Array, type: string): Promise<void>;
 }
+
+export type PermissionName = 'health' | 'motion' | 'location' | 'camera' | 'notifications';
+export type PermissionState = 'granted' | 'denied' | 'unasked' | 'unavailable';
+
+export interface Permission {
+  status(): Promise<PermissionState>;
+  request(): Promise<PermissionState>;
+}

@@ -7,6 +7,7 @@ import axios, { isAxiosError } from 'axios';
 import { SERVER_URL } from '../../config/server';
 import { t } from '../../i18n';
 import { signInStore } from '../../stores/signInStore';
+import { noteServerDate } from '../clock';
 import { RequestFailure } from '../failure';
 import { loadTokens, saveTokens } from '../signIn';
 
@@ -37,7 +38,9 @@ async function transmit<Result>(route: Route, parts: RequestParts, token?: strin
           headers: { ...headers, 'content-type': 'application/octet-stream' },
         }
       : { data: parts.body, headers };
-  return (await http.request<Result>({ ...locate(route, parts), ...content })).data;
+  const response = await http.request<Result>({ ...locate(route, parts), ...content });
+  noteServerDate(response.headers.date);
+  return response.data;
 }
 
 const isSignedOut = (error: unknown): boolean =>

@@ -1,0 +1,9 @@
+import { recordEntitlement } from '../services/billing/purchasing.ts';
+import { listSubscriptions, stopRenewing } from '../services/billing/subscriptions.ts';
+import type { Router } from './http/router.ts';
+
+export function billingRoutes(route: Router): void {
+  route.write('POST /billing/entitlements', (ctx, { body }) => recordEntitlement(ctx, body));
+  route.read('GET /billing/subscriptions', (ctx, { query }) => listSubscriptions(ctx, query));
+  route.write('DELETE /billing/subscriptions/:id', (ctx, { params }) => stopRenewing(ctx, params.id));
+}

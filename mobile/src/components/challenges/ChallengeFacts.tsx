@@ -1,0 +1,87 @@
+import { trackingOf } from '@fitness/domain/rules/browsing';
+import { termsOn } from '@fitness/domain/rules/completion';
+import { realCoinGain } from '@fitness/domain/rules/dayPlan';
+import type { Day } from '@fitness/domain/rules/days';
+import { trackOf, type Source } from '@fitness/domain/rules/kinds';
+import { EMPTY_TALLY, valueOf } from '@fitness/domain/rules/tally';
+import type { Challenge } from '@fitness/domain/schemas/challenges';
+import type { Today } from '@fitness/domain/schemas/progress';
+import type { ComponentProps, ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { formatDay } from '../../i18n/dates';
+import { Card } from '../ui/Card';
+import { Fact } from '../ui/Fact';
+import { Notice } from '../ui/Notice';
+import { PermissionFact } from './PermissionFact';
+
+type Props = { challenge: Challenge; today: Today; finishRate: number | null | undefined };
+
+const NEEDS: Partial<Record<Source, ComponentProps<typeof PermissionFact>['name']>> = {
+  gps: 'location',
+  camera: 'camera',
+};
+
+export function ChallengeFacts({ challenge, today, finishRate }: Props): ReactElement {
+  const { kind, unit, source, startDate, endDate } = challenge;
+  const { goal, xpReward, coinReward } = termsOn(challenge, today.date);
+  const gain = realCoinGain(challenge, today);
+  const needs = NEEDS[source];
+  const long = (day: Day): string => formatDay(day, { dateStyle: 'medium' });
+  const soFar = valueOf(today.tallies[trackOf(challenge)] ?? EMPTY_TALLY, challenge);
+  return (
+    <Card>
+      <Fact label={t('challenges.goal')} value={t('challenges.daily', { goal, counted: unit })} />
+      <Fact
+        label={t('choosing.preview.soFar')}
+        value={t('challenges.amount', { value: soFar, counted: unit })}
+      />
+      <Fact
+        label={t('challenges.source')}
+        value={`${t(`choosing.filters.${trackingOf(kind)}`)}${source === 'manual' ? '' : `: ${t(`sources.${source}`)}`}`}
+      />
+      <Fact label={t('choosing.preview.counts')} value={t(`choosing.preview.what.${kind}`)} />
+      {needs ? (
+        <PermissionFact name={needs} />
+      ) : (
+        <Fact label={t('choosing.preview.needs')} value={t('choosing.preview.nothing')} />
+      )}
+      <Fact
+        label={t('choosing.preview.dates')}
+        value={
+          endDate
+            ? t('choosing.preview.span', { from: long(startDate), to: long(endDate) })
+            : t('choosing.preview.from', { date: long(startDate) })
+        }
+      />
+      <Fact label={t('choosing.preview.people')} value={challenge.participantCount.toLocaleString()} />
+      {finishRate !== undefined && (
+        <Fact
+          label={t('choosing.preview.finish')}
+          value={
+            finishRate === null
+              ? t('choosing.preview.tooFew')
+              : t('choosing.preview.finishRate', { percent: Math.round(finishRate * 100) })
+          }
+        />
+      )}
+      <Fact
+        label={t('choosing.preview.gain')}
+        value={t('choosing.preview.gainValue', {
+          xp: t('common.xp', { count: xpReward }),
+          coins: t('common.coins', { count: gain }),
+        })}
+      />
+      {gain < coinReward && (
+        <Notice
+          accent="amber"
+          icon="speedometer"
+          text={t('choosing.preview.capped', {
+            coins: t('common.coins', { count: coinReward }),
+            cap: today.coinCap,
+          })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { termsOn } from '@fitness/domain/rules/completion';
+import { fitOf } from '@fitness/domain/rules/fit';
+import { MEMBERSHIP_CENTS } from '@fitness/domain/rules/prices';
+import type { Challenge } from '@fitness/domain/schemas/challenges';
+import type { ReactElement } from 'react';
+
+import type { Choosing } from '../../hooks/challenges/useChoosing';
+import { t } from '../../i18n';
+import { monthlyPrice } from '../../i18n/money';
+import { CoinPill } from '../ui/CoinPill';
+import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
+import { PhasePill } from './PhasePill';
+
+type Props = { challenge: Challenge; choosing: Choosing };
+
+const FIT_ACCENTS = { easy: 'cyan', good: 'green', stretch: 'orange' } as const;
+
+export function ChallengePills({ challenge, choosing: { today, habits, joined } }: Props): ReactElement {
+  const fit = habits && fitOf(challenge, habits).label;
+  const { xpReward, coinReward } = termsOn(challenge, today.date);
+  const isJoined = joined?.some(
+    ({ id, membership }) => id === challenge.communityId && membership === 'active',
+  );
+  return (
+    <Row wrap>
+      {fit && fit !== 'unknown' && <Pill accent={FIT_ACCENTS[fit]} label={t(`choosing.fit.${fit}`)} />}
+      <Pill accent="indigo" label={t('common.xp', { count: xpReward })} />
+      <CoinPill coins={coinReward} />
+      <Pill accent="grey" label={t(`sources.${challenge.source}`)} />
+      <PhasePill challenge={challenge} date={today.date} />
+      {isJoined === false && (
+        <Pill
+          accent="violet"
+          label={
+            challenge.priceTier === 'free'
+              ? t('choosing.joinAndAdd')
+              : monthlyPrice(MEMBERSHIP_CENTS[challenge.priceTier])
+          }
+        />
+      )}
+    </Row>
+  );
+}

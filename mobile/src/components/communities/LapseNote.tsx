@@ -1,0 +1,19 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { Joiner } from './Joiner';
+
+type Props = { community: ComponentProps<typeof Joiner>['community'] };
+
+export function LapseNote({ community }: Props): ReactElement {
+  return (
+    <>
+      <Text variant="note">{t('choosing.states.lapsedHelp', community)}</Text>
+      <Joiner community={community}>
+        {(control) => <Button {...control} look="soft" label={t('choosing.states.renew')} />}
+      </Joiner>
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { addedItems, isOnDay } from '@fitness/domain/rules/dayPlan';
+import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useJoined } from '../../hooks/communities/useCommunities';
+import { t } from '../../i18n';
+import { AdviceCards } from '../challenges/AdviceCards';
+import { LapseNote } from '../communities/LapseNote';
+import { Blank } from '../ui/Blank';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+import { SectionHeading } from '../ui/SectionHeading';
+import { Text } from '../ui/Text';
+import { GoalCard } from './GoalCard';
+
+type Props = { today: Today };
+
+export function GoalList({ today }: Props): ReactElement {
+  const navigation = useNavigation();
+  const joined = useJoined().data;
+  const card = (item: TodayItem): ReactElement => (
+    <GoalCard
+      key={item.challengeId}
+      item={item}
+      today={today}
+      onPress={() => navigation.navigate('Challenge', { id: item.challengeId })}
+    />
+  );
+  const group = (title: string, items: TodayItem[]): ReactNode =>
+    items.length > 0 && (
+      <>
+        <Text variant="heading">{title}</Text>
+        {items.map(card)}
+      </>
+    );
+  const choose = (): void => navigation.navigate('Picker');
+
+  if (addedItems(today).length === 0) {
+    return joined?.length ? (
+      <Blank icon="list-outline" title={t('today.nothingAdded')} help={t('today.emptyHelp')}>
+        <Button label={t('today.choose')} onPress={choose} />
+      </Blank>
+    ) : (
+      <Blank icon="people-outline" title={t('today.empty')} help={t('today.emptyHelp')}>
+        <Button
+          label={t('today.browse')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Communities' })}
+        />
+      </Blank>
+    );
+  }
+
+  const lapsed = new Map(
+    today.inactive.filter((item) => item.lapsed).map(({ challenge }) => [challenge.communityId, challenge]),
+  );
+  return (
+    <>
+      <SectionHeading
+        title={t('today.heading')}
+        link={t('choosing.manage.link')}
+        onPress={() => navigation.navigate('Manage')}
+      />
+      {today.challenges.filter((item) => isOnDay(item, today.date)).map(card)}
+      <Row spread>
+        <Text variant="note">{t('today.cap', { earned: today.coinsEarned, cap: today.coinCap })}</Text>
+        <Button look="soft" label={t('choosing.title')} onPress={choose} />
+      </Row>
+      <AdviceCards today={today} />
+      {group(
+        t('today.notToday'),
+        today.challenges.filter((item) => !isOnDay(item, today.date)),
+      )}
+      {group(
+        t('today.inactive'),
+        today.inactive.filter((item) => !item.lapsed),
+      )}
+      {[...lapsed].map(([id, { communityName: name, priceTier }]) => (
+        <Card key={id}>
+          <LapseNote community={{ id, name, priceTier }} />
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { readTypedTime } from '@fitness/domain/rules/typedTime';
+import { useState, type ReactElement } from 'react';
+
+import { t } from '../../i18n';
+import { formatTime } from '../../i18n/dates';
+import { colors } from '../../theme/tokens';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Field } from './Field';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+type Props = { label: string; time: string | null; onChange: (time: string | null) => void };
+
+/** A time of day that can be typed, or turned off. */
+export function TimeRow({ label, time, onChange }: Props): ReactElement {
+  const [typed, setTyped] = useState<string>();
+  const [error, setError] = useState<string>();
+  const finish = (chosen: string | null | undefined): void => {
+    setError(chosen === undefined ? t('common.notATime') : undefined);
+    if (chosen === undefined) return;
+    setTyped(undefined);
+    onChange(chosen);
+  };
+  return (
+    <>
+      <Tappable onPress={() => setTyped(time ?? '')}>
+        <Row spread>
+          <Text>{label}</Text>
+          <Text variant="title" color={colors.brand}>
+            {time ? formatTime(time) : t('common.off')}
+          </Text>
+        </Row>
+      </Tappable>
+      {typed !== undefined && (
+        <ConfirmSheet
+          title={label}
+          action={t('common.save')}
+          onConfirm={() => finish(readTypedTime(typed))}
+          onClose={() => setTyped(undefined)}
+        >
+          <Field
+            label={t('common.time')}
+            keyboardType="numbers-and-punctuation"
+            value={typed}
+            error={error}
+            onChangeText={setTyped}
+          />
+          {time && <Button look="plain" label={t('common.turnOff')} onPress={() => finish(null)} />}
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { PermissionState } from '../services/device/contracts';
+import { permissionOf } from '../services/device/permissions';
+import { useAccount } from './accounts/useAccount';
+
+type Name = keyof typeof permissionOf;
+
+/** Read again whenever the app comes back, as it does from the system's settings. */
+export function usePermission(name: Name): {
+  state: PermissionState | undefined;
+  request(): Promise<PermissionState>;
+} {
+  const { queries } = useAccount();
+  const queryKey = ['permission', name];
+  const { data } = useQuery({ queryKey, queryFn: () => permissionOf[name].status(), networkMode: 'always' });
+  return {
+    state: data,
+    async request() {
+      const state = await permissionOf[name].request();
+      queries.setQueryData(queryKey, state);
+      return state;
+    },
+  };
+}
