@@ -1,5 +1,6 @@
 import { PASSWORD } from '../backend/test/support/world.ts';
-import { button, expect, logPages, openTab, signIn, test, text } from './support/fixtures.ts';
+import { button, expect, logPages, openTab, sees, signIn, test, text } from './support/fixtures.ts';
+import { inspect } from './support/inspect.ts';
 
 test('a new account joins, completes, earns, redeems and sees its code', async ({
   page,
@@ -17,7 +18,12 @@ test('a new account joins, completes, earns, redeems and sees its code', async (
   await button(page, 'Create account').click();
   await page.getByLabel('Display name').fill('newcomer');
   await page.getByRole('checkbox', { name: 'Reading' }).click();
-  await button(page, 'Find communities').click();
+  await button(page, 'Continue').click();
+  for (const step of [2, 3, 4, 5]) {
+    await sees(page, `Step ${step} of 5`);
+    if (step === 4) await inspect(page, 'onboarding');
+    await button(page, 'Skip').click();
+  }
 
   await expect(text(page, 'Suggested for you')).toBeVisible();
   await button(page, /^Page Turners/).click();

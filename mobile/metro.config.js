@@ -2,6 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(process.cwd());
 
+config.resolver.assetExts.push('tflite');
+
 // Paper would bundle its own 1.3 MB icon font, of which the app draws nothing.
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(

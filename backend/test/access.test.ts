@@ -12,7 +12,7 @@ const PUBLIC: Route[] = [
   'POST /auth/refresh',
 ];
 const ROUTES = Object.keys(api) as Route[];
-const params = { id: 'x', challengeId: 'x', clientId: 'x' };
+const params = { code: 'x', id: 'x', challengeId: 'x', clientId: 'x' };
 
 test('every route is described, closed unless listed, and for operators only under /admin', async () => {
   const world = await testWorld();

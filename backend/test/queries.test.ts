@@ -13,7 +13,7 @@ test('an oversized value in any query field gets a 400 that names the field', as
     if (!(query instanceof z.ZodObject)) continue;
     for (const field of Object.keys(query.shape)) {
       const answer = await operator.attempt(route, {
-        params: { id: 'x', challengeId: 'x' },
+        params: { code: 'x', id: 'x', challengeId: 'x' },
         body: takesFile && Buffer.from('file'),
         query: { [field]: 'x'.repeat(5000) },
       });

@@ -11,6 +11,7 @@ import { Toasts } from './components/shell/Toasts';
 import { RootStack } from './navigation/RootStack';
 import { SignedInApp } from './navigation/SignedInApp';
 import { host } from './services/device/host';
+import { recorder } from './services/recorder';
 import { loadTokens } from './services/signIn';
 import { signInStore } from './stores/signInStore';
 import { colors, COLUMN_WIDTH } from './theme/tokens';
@@ -18,6 +19,7 @@ import { colors, COLUMN_WIDTH } from './theme/tokens';
 onlineManager.setEventListener(host.watchConnection);
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 host.keepAppForOffline();
+recorder.open().catch(() => recorder.pause());
 loadTokens().catch(() => signInStore.setState({ tokens: null }));
 
 const paperTheme = {

@@ -2,5 +2,9 @@ import type { Router } from './http/router.ts';
 
 export function serviceRoutes(route: Router, { sampleData }: { sampleData: boolean }): void {
   route.read('GET /health', () => ({ status: 'ok' as const }));
-  route.read('GET /service', ({ settings }) => ({ sampleData, billing: settings.BILLING }));
+  route.read('GET /service', ({ settings }) => ({
+    sampleData,
+    billing: settings.BILLING,
+    hasModel: Boolean(settings.COACH_URL),
+  }));
 }

@@ -10,6 +10,10 @@ const environment = z.object({
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   TRUST_PROXY: z.string().default('loopback'),
   BILLING: z.enum(['none', 'local']).default('none'),
+  COACH_URL: z.url({ protocol: /^https?$/ }).optional(),
+  COACH_MODEL: z.string().optional(),
+  COACH_KEY: z.string().optional(),
+  COACH_TIMEOUT_MS: z.coerce.number().int().min(1).max(25_000).default(25_000),
 });
 
 export type Settings = z.infer<typeof environment>;

@@ -35,6 +35,7 @@ export const users = sqliteTable(
     savingFor: text(),
     redemptionsPaused: integer({ mode: 'boolean' }).notNull().default(false),
     onboarded: integer({ mode: 'boolean' }).notNull().default(false),
+    modelNoticeRead: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: text().notNull(),
   },
   (table) => [check('balance_not_negative', sql`${table.coins} >= 0`)],

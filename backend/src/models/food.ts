@@ -1,6 +1,6 @@
 import { MEALS } from '@fitness/domain/rules/kinds';
 import { FOOD_METHODS } from '@fitness/domain/schemas/food';
-import { index, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { users } from './accounts.ts';
 
@@ -23,9 +23,23 @@ export const foodEntries = sqliteTable(
     fatG: real().notNull(),
     method: text({ enum: FOOD_METHODS }).notNull(),
     productCode: text(),
+    deleted: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('food_by_client_id').on(table.userId, table.clientId),
     index('food_by_day').on(table.userId, table.date),
   ],
 );
+
+export const products = sqliteTable('products', {
+  gtin: text().primaryKey(),
+  code: text().notNull(),
+  name: text().notNull(),
+  kcalPer100g: real().notNull(),
+  proteinPer100g: real().notNull(),
+  carbsPer100g: real().notNull(),
+  fatPer100g: real().notNull(),
+  addedBy: text()
+    .notNull()
+    .references(() => users.id),
+});

@@ -5,6 +5,8 @@ export type GpsType = (typeof GPS_TYPES)[number];
 export type RoutePoint = [lat: number, lng: number, t: number];
 export type Pause = [from: number, to: number];
 
+export const MAX_PAUSES = 200;
+const MAX_INACCURACY_M = 30;
 export const MIN_ACTIVITY_SECONDS = 60;
 export const MIN_ACTIVITY_METRES = 50;
 
@@ -25,38 +27,48 @@ export interface MeasuredRoute {
   distanceM: number;
   /** A pause or an impossible jump starts a new line. */
   lines: RoutePoint[][];
+  lastFix?: RoutePoint;
+}
+
+/** Adds one fix in place, so that a long recording costs no more for each fix than a short one. */
+export function extendRoute(route: MeasuredRoute, type: GpsType, point: RoutePoint, pauses: readonly Pause[]): void {
+  const previous = route.lastFix;
+  if (previous && point[2] <= previous[2]) return;
+  if (pauses.some(([from, to]) => from < point[2] && point[2] < to)) return;
+  route.lastFix = point;
+
+  const continues =
+    previous &&
+    !pauses.some(([start, end]) => previous[2] < end && start < point[2]) &&
+    (metresBetween(previous, point) / (point[2] - previous[2])) * 3600 <= MAX_KM_PER_HOUR[type];
+  const line = route.lines.at(-1);
+  const anchor = line?.at(-1);
+  if (!line || !anchor || !continues) return void route.lines.push([point]);
+
+  const step = metresBetween(anchor, point);
+  if (step < MIN_STEP_M) return;
+  route.distanceM += step;
+  line.push(point);
 }
 
 /** `points` is in time order; one that repeats an earlier time is passed over. */
-export function measureRoute(
-  type: GpsType,
-  points: readonly RoutePoint[],
-  pauses: readonly Pause[],
-): MeasuredRoute {
+export function measureRoute(type: GpsType, points: readonly RoutePoint[], pauses: readonly Pause[]): MeasuredRoute {
   const route: MeasuredRoute = { distanceM: 0, lines: [] };
-  let previous: RoutePoint | undefined;
-
-  const continues = (from: RoutePoint, to: RoutePoint): boolean =>
-    !pauses.some(([start, end]) => from[2] < end && start < to[2]) &&
-    (metresBetween(from, to) / (to[2] - from[2])) * 3600 <= MAX_KM_PER_HOUR[type];
-
-  for (const point of points) {
-    if (previous && point[2] <= previous[2]) continue;
-    if (pauses.some(([from, to]) => from < point[2] && point[2] < to)) continue;
-    const line = route.lines.at(-1);
-    const anchor = line?.at(-1);
-    if (line && anchor && previous && continues(previous, point)) {
-      const step = metresBetween(anchor, point);
-      if (step >= MIN_STEP_M) {
-        route.distanceM += step;
-        line.push(point);
-      }
-    } else {
-      route.lines.push([point]);
-    }
-    previous = point;
-  }
+  for (const point of points) extendRoute(route, type, point, pauses);
   return route;
+}
+
+export interface Fix {
+  lat: number;
+  lng: number;
+  t: number;
+  accuracy: number | null;
+}
+
+/** Undefined for a fix that is too vague to use, or doesn't say how vague it is. */
+export function toRoutePoint({ lat, lng, t, accuracy }: Fix): RoutePoint | undefined {
+  const rounded = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
+  return accuracy !== null && accuracy <= MAX_INACCURACY_M ? [rounded(lat), rounded(lng), Math.round(t)] : undefined;
 }
 
 /** The time between two epoch instants that no pause covers. */

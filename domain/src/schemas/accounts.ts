@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { Endpoints } from './endpoint.ts';
-import { countryInput, day, id, idInput, instant, line, timeZoneInput } from './fields.ts';
 import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
 import { comparisonKey } from '../rules/names.ts';
 import { TIERS } from '../rules/prices.ts';
+import type { Endpoints } from './endpoint.ts';
+import { countryInput, day, id, idInput, instant, line, timeZoneInput } from './fields.ts';
 
 export const ROLES = ['member', 'creator', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -30,6 +30,7 @@ export const profileInput = z.object({
   savingFor: idInput.nullable().describe('The reward to pin as a saving goal'),
   creatorMode: z.boolean(),
   onboarded: z.literal(true),
+  modelNoticeRead: z.literal(true),
 });
 
 const tokenPair = z.object({ userId: id, accessToken: z.string(), refreshToken: z.string() });
@@ -52,6 +53,7 @@ export const user = z.object({
   timezone: z.string(),
   country: z.string().nullable(),
   onboarded: z.boolean(),
+  modelNoticeRead: z.boolean().describe('The member has been told what is sent to the model'),
   createdAt: instant,
 });
 export type User = z.infer<typeof user>;

@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
-import type { Endpoints } from './endpoint.ts';
-import { clientId, id, instant, instantInput } from './fields.ts';
 import { DAY_MS } from '../rules/days.ts';
 import { KIND_RULES } from '../rules/kinds.ts';
-import { GPS_TYPES } from '../rules/route.ts';
+import { GPS_TYPES, MAX_PAUSES } from '../rules/route.ts';
+import type { Endpoints } from './endpoint.ts';
+import { clientId, id, instant, instantInput } from './fields.ts';
 
 export const ACTIVITY_TYPES = [...GPS_TYPES, 'workout', 'pushups'] as const;
 export const ACTIVITY_SOURCES = ['gps', 'health', 'camera'] as const;
 
 const MAX_ROUTE_POINTS = 90_000;
-const MAX_PAUSES = 200;
 
 const epochMs = z.number().min(0).max(8e12);
 const routePoint = z.tuple([z.number().min(-90).max(90), z.number().min(-180).max(180), epochMs]);

@@ -1,28 +1,31 @@
 import { z } from 'zod';
 
+import { MEALS } from '../rules/kinds.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, instantInput, line } from './fields.ts';
-import { MEALS } from '../rules/kinds.ts';
+import { pictureUpload } from './pictures.ts';
 
 export const FOOD_METHODS = ['photo', 'barcode', 'manual'] as const;
 
-const macroGrams = z.number().min(0).max(3000);
+const upTo = (max: number): z.ZodNumber =>
+  z
+    .number()
+    .min(0)
+    .max(max, `Enter at most ${max.toLocaleString('en')}`);
 
-const foodInput = z.object({
-  meal: z.enum(MEALS),
+export const foodValues = z.object({
   name: line(1, 100),
   grams: z.number().min(1, 'Enter from 1 to 3,000 grams').max(3000, 'Enter from 1 to 3,000 grams'),
-  kcal: z.number().min(0).max(30_000),
-  proteinG: macroGrams,
-  carbsG: macroGrams,
-  fatG: macroGrams,
-  method: z.enum(FOOD_METHODS).default('manual'),
-  productCode: line(8, 14).nullish(),
+  kcal: upTo(30_000),
+  proteinG: upTo(3000),
+  carbsG: upTo(3000),
+  fatG: upTo(3000),
 });
+export type FoodValues = z.infer<typeof foodValues>;
 
-const foodEntry = z.object({
-  id,
-  userId: id,
+const mealFood = z.object({ meal: z.enum(MEALS), ...foodValues.shape });
+
+export const foodLine = z.object({
   clientId: z.string(),
   date: day,
   meal: z.enum(MEALS),
@@ -35,12 +38,65 @@ const foodEntry = z.object({
   method: z.enum(FOOD_METHODS),
   productCode: z.string().nullable(),
 });
+export type FoodLine = z.infer<typeof foodLine>;
+
+const foodEntry = foodLine.extend({ id, userId: id });
 export type FoodEntry = z.infer<typeof foodEntry>;
+
+export const productValues = z.object({
+  name: line(1, 100),
+  // Pure fat has about 900.
+  kcalPer100g: upTo(950),
+  proteinPer100g: upTo(100),
+  carbsPer100g: upTo(100),
+  fatPer100g: upTo(100),
+});
+
+// Labels round each figure, so a true one can add up to a little over 100.
+const MAX_MACRO_GRAMS = 110;
+export const productInput = productValues.refine(
+  (values) => values.proteinPer100g + values.carbsPer100g + values.fatPer100g <= MAX_MACRO_GRAMS,
+  {
+    path: ['fatPer100g'],
+    error: 'Protein, carbs and fat add up to more than 100 g',
+  },
+);
+
+const product = productValues.extend({ code: z.string(), addedBy: id });
+export type Product = z.infer<typeof product>;
+
+const symbology = z
+  .string()
+  .max(40)
+  .optional()
+  .describe('Such as upc_e or ean8, which tells 8-digit codes apart');
 
 export const foodEndpoints = {
   'POST /food': {
     summary: 'Log a food',
-    body: foodInput.extend({ clientId, occurredAt: instantInput.optional() }),
+    body: mealFood.extend({
+      method: z.enum(FOOD_METHODS).default('manual'),
+      productCode: line(8, 14).nullish(),
+      clientId,
+      occurredAt: instantInput.optional(),
+    }),
     response: foodEntry,
+  },
+  'PUT /food/:clientId': { summary: 'Correct a food. `GET /today` lists them.', body: mealFood },
+  'DELETE /food/:clientId': { summary: 'Delete a food. What it paid stays paid.' },
+  'POST /food/estimate': {
+    summary: "Estimate a photo's foods. Neither the photo nor the estimate is stored.",
+    ...pictureUpload,
+    response: z.object({
+      items: z.array(foodValues),
+      standIn: z.boolean().describe('No model is set, so there are no items'),
+    }),
+  },
+  'GET /products/:code': { summary: 'Look up a barcode', query: z.object({ symbology }), response: product },
+  'POST /products': {
+    summary: 'Add a product for everyone. Only whoever added one can change it; others get it back as it is.',
+    rate: 'costly',
+    body: productInput.safeExtend({ code: z.string().max(40), symbology }),
+    response: product,
   },
 } as const satisfies Endpoints;

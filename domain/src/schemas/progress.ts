@@ -4,6 +4,7 @@ import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kin
 import { challenge } from './challenges.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, idInput, instant, instantInput } from './fields.ts';
+import { foodLine } from './food.ts';
 
 export const HISTORY_DAYS = 30;
 
@@ -81,6 +82,7 @@ const today = z.object({
   inactive: z.array(todayItem).describe('Added, but upcoming, ended or lapsed'),
   tallies: z.record(z.string(), tally),
   logs: z.array(log).describe("The day's latest records, newest first"),
+  foods: z.array(foodLine),
   paidChallengeIds: z.array(id).describe('Completed today, removed ones included'),
   coinsEarned: z.number(),
   coinCap: z.number(),

@@ -1,24 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { PermissionState } from '../services/device/contracts';
+import type { PermissionName, PermissionState } from '../services/device/contracts';
 import { permissionOf } from '../services/device/permissions';
 import { useAccount } from './accounts/useAccount';
 
-type Name = keyof typeof permissionOf;
-
 /** Read again whenever the app comes back, as it does from the system's settings. */
-export function usePermission(name: Name): {
+export function usePermission(name: PermissionName): {
   state: PermissionState | undefined;
   request(): Promise<PermissionState>;
 } {
   const { queries } = useAccount();
-  const queryKey = ['permission', name];
+  const queryKey = ['device', name];
   const { data } = useQuery({ queryKey, queryFn: () => permissionOf[name].status(), networkMode: 'always' });
   return {
     state: data,
     async request() {
       const state = await permissionOf[name].request();
       queries.setQueryData(queryKey, state);
+      void queries.invalidateQueries({ queryKey: ['device'] });
       return state;
     },
   };

@@ -29,3 +29,10 @@ export function formatTime(time: string): string {
     timeZone: 'UTC',
   });
 }
+
+/** As a stopwatch shows it: 4:05, or 1:04:05. */
+export function formatSeconds(total: number): string {
+  const [hours, minutes, seconds] = [total / 3600, (total / 60) % 60, total % 60].map(Math.floor);
+  const padded = (part: number | undefined): string => String(part).padStart(2, '0');
+  return hours ? `${hours}:${padded(minutes)}:${padded(seconds)}` : `${minutes}:${padded(seconds)}`;
+}

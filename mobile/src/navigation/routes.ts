@@ -1,14 +1,16 @@
 import type { Kind } from '@fitness/domain/rules/kinds';
+import type { GpsType } from '@fitness/domain/rules/route';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
 import { t } from '../i18n';
+import type { TodayView } from '../screens/progress/TodayScreen';
 import type { RewardsView } from '../screens/rewards/RewardsScreen';
 
 type ById = { id: string };
 
 export type TabRoutes = {
-  Today: undefined;
+  Today: { view?: TodayView } | undefined;
   Communities: undefined;
   Rewards: { view?: RewardsView } | undefined;
   Profile: undefined;
@@ -19,6 +21,10 @@ type PageRoutes = {
   Challenge: ById;
   Picker: { communityId?: string; kind?: Kind; starter?: 'yes' } | undefined;
   Manage: undefined;
+  Tracker: { type?: GpsType } | undefined;
+  PushUps: undefined;
+  Food: { clientId?: string } | undefined;
+  Permissions: undefined;
   Reward: ById;
   Admin: undefined;
   RewardEditor: Partial<ById>;
@@ -39,6 +45,10 @@ export const PAGES: Record<keyof PageRoutes, { path: string; title: string }> = 
   Challenge: { path: 'challenges/:id', title: t('challenges.title') },
   Picker: { path: 'add', title: t('choosing.title') },
   Manage: { path: 'manage', title: t('choosing.manage.title') },
+  Tracker: { path: 'track', title: t('tracker.title') },
+  PushUps: { path: 'push-ups', title: t('pushUps.title') },
+  Food: { path: 'food', title: t('food.title') },
+  Permissions: { path: 'permissions', title: t('permissions.title') },
   Reward: { path: 'rewards/:id', title: t('rewards.title') },
   Admin: { path: 'admin', title: t('admin.title') },
   RewardEditor: { path: 'admin/reward/:id?', title: t('admin.catalog.editor') },

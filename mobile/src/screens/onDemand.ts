@@ -14,3 +14,8 @@ export { RewardsScreen } from './rewards/RewardsScreen';
 
 export { ManageScreen } from './challenges/ManageScreen';
 export { PickerScreen } from './challenges/PickerScreen';
+
+export { PermissionsScreen } from './accounts/PermissionsScreen';
+export { PushUpsScreen } from './activities/PushUpsScreen';
+export { TrackerScreen } from './activities/TrackerScreen';
+export { FoodScreen } from './food/FoodScreen';

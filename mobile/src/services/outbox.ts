@@ -7,7 +7,8 @@ import { isRefusal } from './failure';
 export type QueuedWrite = { [R in Route]: { route: R; sent: Sent<R> } }[Route] & {
   /** Names it in the waiting list, and in the toast if it is refused. */
   label: string;
-  change: PendingChange;
+  /** How Today looks once the server has it. */
+  change?: PendingChange;
 };
 export type StoredWrite = QueuedWrite & { key: string };
 

@@ -27,3 +27,11 @@ export const categoryLooks: Record<Category, { icon: IconName; accent: Accent }>
   giving: { icon: 'heart', accent: 'red' },
   other: { icon: 'gift', accent: 'indigo' },
 };
+
+export const permissionIcons = {
+  health: 'heart',
+  motion: 'footsteps',
+  location: 'location',
+  camera: 'camera',
+  notifications: 'notifications',
+} as const;

@@ -57,6 +57,7 @@ export function updateProfile(ctx: MemberContext, change: Body<'PATCH /me'>): Us
       country: change.country,
       savingFor: change.savingFor && loadReward(ctx, change.savingFor).id,
       onboarded: change.onboarded,
+      modelNoticeRead: change.modelNoticeRead,
       role: keepsRole ? user.role : change.creatorMode ? 'creator' : 'member',
     })
     .where(eq(users.id, user.id))

@@ -11,6 +11,7 @@ import { localMember } from '../accounts/users.ts';
 import { challengeColumns, describeChallenge } from '../challenges/describe.ts';
 import { statusAt } from '../communities/standing.ts';
 import type { MemberContext } from '../context.ts';
+import { foodsOn } from '../food/entries.ts';
 import { describeProgress } from './history.ts';
 
 const LATEST_LOGS = 30;
@@ -72,6 +73,11 @@ export function readToday(ctx: MemberContext): Today {
   const { userId, zone, today: date } = localMember(ctx);
   const key = { userId, date };
   const progress = progressOfDay(db).all(key);
+  const tallies = Object.fromEntries(
+    totalsOfDay(db)
+      .all(key)
+      .map((total) => [total.track, total]),
+  );
 
   const items = addedChallenges(db)
     .all(key)
@@ -92,11 +98,8 @@ export function readToday(ctx: MemberContext): Today {
     timezone: zone,
     challenges: items.filter(isActive),
     inactive: items.filter((item) => !isActive(item)),
-    tallies: Object.fromEntries(
-      totalsOfDay(db)
-        .all(key)
-        .map((total) => [total.track, total]),
-    ),
+    tallies,
+    foods: tallies.nutrition ? foodsOn(ctx, key) : [],
     logs: logsOfDay(db).all(key),
     paidChallengeIds: progress
       .filter(({ completedAt }) => completedAt !== null)

@@ -6,10 +6,11 @@ import { trackOf, type Source } from '@fitness/domain/rules/kinds';
 import { EMPTY_TALLY, valueOf } from '@fitness/domain/rules/tally';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Today } from '@fitness/domain/schemas/progress';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/dates';
+import type { PermissionName } from '../../services/device/contracts';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Notice } from '../ui/Notice';
@@ -17,7 +18,8 @@ import { PermissionFact } from './PermissionFact';
 
 type Props = { challenge: Challenge; today: Today; finishRate: number | null | undefined };
 
-const NEEDS: Partial<Record<Source, ComponentProps<typeof PermissionFact>['name']>> = {
+const NEEDS: Partial<Record<Source, PermissionName>> = {
+  health: 'health',
   gps: 'location',
   camera: 'camera',
 };

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { usePermission } from '../../hooks/usePermission';
 import { t } from '../../i18n';
+import type { PermissionName } from '../../services/device/contracts';
 import { Fact } from '../ui/Fact';
 
-type Props = { name: Parameters<typeof usePermission>[0] };
+type Props = { name: PermissionName };
 
 export function PermissionFact({ name }: Props): ReactElement {
   const { state } = usePermission(name);

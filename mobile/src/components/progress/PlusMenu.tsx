@@ -1,5 +1,6 @@
 import { takesManualLogs } from '@fitness/domain/rules/kinds';
 import type { TodayItem } from '@fitness/domain/schemas/progress';
+import { useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { useState, type ReactElement } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
@@ -13,20 +14,30 @@ import { Row } from '../ui/Row';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-type Props = { items: TodayItem[]; onAdd: () => void; onLog: (challengeId: string) => void };
+type Props = { items: TodayItem[] };
+type Tile = { key: string; icon: IconName; accent: Accent; label: string; act(): void };
 
-const LOG_TILES = 3;
+const LOG_TILES = 2;
 
-export function PlusMenu({ items, onAdd, onLog }: Props): ReactElement {
+export function PlusMenu({ items }: Props): ReactElement {
+  const navigation = useNavigation();
   const [open, setOpen] = useState(false);
-  const tiles = [
+  const tiles: Tile[] = [
     {
       key: 'add',
-      icon: 'add-circle' as IconName,
-      accent: 'indigo' as Accent,
+      icon: 'add-circle',
+      accent: 'indigo',
       label: t('today.addChallenge'),
-      act: onAdd,
+      act: () => navigation.navigate('Picker'),
     },
+    { key: 'track', ...kindLooks.walk, label: t('tracker.tile'), act: () => navigation.navigate('Tracker') },
+    {
+      key: 'pushUps',
+      ...kindLooks.pushups,
+      label: t('kinds.pushups'),
+      act: () => navigation.navigate('PushUps'),
+    },
+    { key: 'food', ...kindLooks.nutrition, label: t('food.title'), act: () => navigation.navigate('Food') },
     ...items
       .filter(({ challenge, completed }) => !completed && takesManualLogs(challenge.kind))
       .slice(0, LOG_TILES)
@@ -34,7 +45,7 @@ export function PlusMenu({ items, onAdd, onLog }: Props): ReactElement {
         key: id,
         ...kindLooks[kind],
         label: t('today.logTile', { title }),
-        act: () => onLog(id),
+        act: () => navigation.navigate('Challenge', { id }),
       })),
   ];
   return (

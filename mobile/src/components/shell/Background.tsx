@@ -1,4 +1,5 @@
 import { useReminders } from '../../hooks/challenges/useReminders';
+import { useHealthSync } from '../../hooks/progress/useHealthSync';
 import { useToday } from '../../hooks/progress/useToday';
 import { useSettledAttempts } from '../../hooks/rewards/useRedeem';
 
@@ -6,5 +7,6 @@ import { useSettledAttempts } from '../../hooks/rewards/useRedeem';
 export function Background(): null {
   useReminders(useToday().today);
   useSettledAttempts();
+  useHealthSync();
   return null;
 }

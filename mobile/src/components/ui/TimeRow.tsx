@@ -1,6 +1,7 @@
 import { readTypedTime } from '@fitness/domain/rules/typedTime';
 import { useState, type ReactElement } from 'react';
 
+import { usePermission } from '../../hooks/usePermission';
 import { t } from '../../i18n';
 import { formatTime } from '../../i18n/dates';
 import { colors } from '../../theme/tokens';
@@ -13,8 +14,9 @@ import { Text } from './Text';
 
 type Props = { label: string; time: string | null; onChange: (time: string | null) => void };
 
-/** A time of day that can be typed, or turned off. */
+/** A reminder's time, which can be typed or turned off. Setting one allows notifications. */
 export function TimeRow({ label, time, onChange }: Props): ReactElement {
+  const consent = usePermission('notifications');
   const [typed, setTyped] = useState<string>();
   const [error, setError] = useState<string>();
   const finish = (chosen: string | null | undefined): void => {
@@ -22,6 +24,7 @@ export function TimeRow({ label, time, onChange }: Props): ReactElement {
     if (chosen === undefined) return;
     setTyped(undefined);
     onChange(chosen);
+    if (chosen) void consent.request();
   };
   return (
     <>

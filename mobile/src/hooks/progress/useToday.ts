@@ -3,27 +3,23 @@ import { projectToday } from '@fitness/domain/rules/projection';
 import type { Answer } from '@fitness/domain/schemas/api';
 import type { Today } from '@fitness/domain/schemas/progress';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useAnswer } from '../useApi';
+import { useNow } from '../useNow';
 import { useWaitingWrites } from './useOutbox';
 
 /** The server's Today with the waiting writes laid over it. It turns over at midnight, offline too. */
 export function useToday(): { query: UseQueryResult<Today>; today: Today | undefined } {
   const query = useAnswer('GET /today');
   const { writes } = useWaitingWrites();
-  const [minute, setMinute] = useState(() => new Date().toISOString());
-  useEffect(() => {
-    const timer = setInterval(() => setMinute(new Date().toISOString()), MINUTE_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const minute = new Date(useNow(MINUTE_MS)).toISOString();
   return {
     query,
     today:
       query.data &&
       projectToday(
         query.data,
-        writes.map(({ change }) => change),
+        writes.flatMap(({ change }) => change ?? []),
         minute,
       ),
   };

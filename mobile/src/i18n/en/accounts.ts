@@ -17,7 +17,7 @@ export const accounts = {
   onboardingLead: 'Other members see your name. Your interests shape what we suggest.',
   displayName: 'Display name',
   interests: 'Interests: {{count}} of {{max}}',
-  finish: 'Find communities',
+  finish: 'Continue',
   level: 'Level {{level}}',
   streak: 'Day streak',
   bestStreak: 'Best streak',

@@ -17,7 +17,7 @@ export const challenges = {
 
   starts: 'Starts {{date}}',
   ended: 'Ended {{date}}',
-  noTracker: "This version of the app can't record this kind yet.",
+  startTracking: 'Start tracking',
   history: 'Last 30 days',
   met_one: 'You met the goal on {{count}} day',
   met_other: 'You met the goal on {{count}} days',

@@ -1,10 +1,12 @@
 import { accounts } from './accounts';
+import { pushUps, tracker } from './activities';
 import { admin } from './admin';
 import { billing } from './billing';
 import { challenges } from './challenges';
 import { choosing } from './choosing';
 import { common, kinds, outbox, sources, tabs } from './common';
 import { communities } from './communities';
+import { food } from './food';
 import { permissions } from './permissions';
 import { coins, rewards, wallet } from './rewards';
 import { today } from './today';
@@ -14,6 +16,9 @@ export const en = {
   accounts,
   admin,
   billing,
+  food,
+  pushUps,
+  tracker,
   challenges,
   choosing,
   permissions,

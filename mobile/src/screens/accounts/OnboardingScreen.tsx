@@ -1,30 +1,54 @@
 import { KINDS, MAX_INTERESTS, type Kind } from '@fitness/domain/rules/kinds';
+import { toggled } from '@fitness/domain/rules/lists';
 import { profileInput } from '@fitness/domain/schemas/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { PermissionStep } from '../../components/permissions/PermissionStep';
 import { BoundField } from '../../components/ui/BoundField';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
-import { Notice } from '../../components/ui/Notice';
+import { Failure } from '../../components/ui/Failure';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useSaveProfile } from '../../hooks/accounts/useProfile';
 import { t } from '../../i18n';
+import { announce } from '../../services/toasts';
 import { colors } from '../../theme/tokens';
 
 const FORM = profileInput.pick({ displayName: true });
 
+const ASKED = ['health', 'motion', 'location', 'notifications'] as const;
+
 export function OnboardingScreen(): ReactElement {
+  // The profile comes first, then each permission.
+  const [step, setStep] = useState(0);
   const save = useSaveProfile();
   const [interests, setInterests] = useState<Kind[]>([]);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(FORM),
     defaultValues: { displayName: '' },
   });
-  const submit = handleSubmit((values) => save.mutate({ body: { ...values, interests, onboarded: true } }));
+  const submit = handleSubmit((values) =>
+    save.mutate({ body: { ...values, interests } }, { onSuccess: () => setStep(1) }),
+  );
+
+  const asked = ASKED[step - 1];
+  if (asked) {
+    const finish = (): void =>
+      save.mutate({ body: { onboarded: true } }, { onError: ({ message }) => announce('error', message) });
+    return (
+      <PermissionStep
+        key={asked}
+        name={asked}
+        step={step + 1}
+        total={ASKED.length + 1}
+        onNext={step < ASKED.length ? () => setStep(step + 1) : finish}
+      />
+    );
+  }
   return (
     <Screen untitled>
       <Text variant="display" centred>
@@ -39,7 +63,7 @@ export function OnboardingScreen(): ReactElement {
         label={t('accounts.displayName')}
         autoCorrect={false}
       />
-      {save.error && <Notice text={save.error.message} />}
+      <Failure of={save} />
       <Text variant="title">{t('accounts.interests', { count: interests.length, max: MAX_INTERESTS })}</Text>
       <Row wrap>
         {KINDS.map((kind) => {
@@ -50,9 +74,7 @@ export function OnboardingScreen(): ReactElement {
               label={t(`kinds.${kind}`)}
               chosen={chosen}
               disabled={!chosen && interests.length === MAX_INTERESTS}
-              onPress={() =>
-                setInterests(chosen ? interests.filter((other) => other !== kind) : [...interests, kind])
-              }
+              onPress={() => setInterests(toggled(interests, kind))}
             />
           );
         })}

@@ -48,6 +48,7 @@ export function ProfileScreen(): ReactElement {
         />
       </Row>
       <SampleNotice />
+      <Button look="soft" label={t('permissions.title')} onPress={() => navigation.navigate('Permissions')} />
       {user.role === 'admin' && (
         <Button look="soft" label={t('admin.title')} onPress={() => navigation.navigate('Admin')} />
       )}

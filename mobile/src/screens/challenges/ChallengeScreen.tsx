@@ -1,22 +1,19 @@
 import { addedItems, phaseOf } from '@fitness/domain/rules/dayPlan';
-import { takesManualLogs } from '@fitness/domain/rules/kinds';
 import type { ReactElement } from 'react';
 
 import { AddControl } from '../../components/challenges/AddControl';
 import { ChallengeFacts } from '../../components/challenges/ChallengeFacts';
 import { HistoryCard } from '../../components/challenges/HistoryCard';
-import { LogCard } from '../../components/challenges/LogCard';
 import { PlanCard } from '../../components/challenges/PlanCard';
 import { Preview } from '../../components/challenges/Preview';
 import { StateNotes } from '../../components/challenges/StateNotes';
+import { TrackingControl } from '../../components/challenges/TrackingControl';
 import { GoalCard } from '../../components/progress/GoalCard';
 import { SyncNotice } from '../../components/progress/SyncNotice';
 import { Dock } from '../../components/ui/Dock';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Unloaded } from '../../components/ui/Unloaded';
 import { useChallenge, useChoosing, useStoredChallenges } from '../../hooks/challenges/useChoosing';
-import { t } from '../../i18n';
 
 type Props = { route: { params: { id: string } } };
 
@@ -56,10 +53,7 @@ export function ChallengeScreen({
       <SyncNotice />
       <GoalCard item={item} today={today} />
       <StateNotes challenge={challenge} date={today.date} lapsed={item.lapsed} />
-      {isActive && takesManualLogs(challenge.kind) && <LogCard challenge={challenge} logs={today.logs} />}
-      {!takesManualLogs(challenge.kind) && (
-        <Notice accent="grey" icon="information-circle" text={t('challenges.noTracker')} />
-      )}
+      {isActive && <TrackingControl challenge={challenge} logs={today.logs} />}
       <HistoryCard challenge={challenge} />
       <PlanCard item={item} />
       {facts}

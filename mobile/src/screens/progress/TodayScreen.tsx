@@ -1,60 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DayCard } from '../../components/progress/DayCard';
-import { GoalList } from '../../components/progress/GoalList';
+import { FoodDay } from '../../components/food/FoodDay';
+import { DayOverview } from '../../components/progress/DayOverview';
 import { PlusMenu } from '../../components/progress/PlusMenu';
 import { SyncNotice } from '../../components/progress/SyncNotice';
-import { SavingGoal } from '../../components/rewards/SavingGoal';
-import { SampleNotice } from '../../components/shell/SampleNotice';
-import { Card } from '../../components/ui/Card';
-import { FigureCard } from '../../components/ui/FigureCard';
-import { Notice } from '../../components/ui/Notice';
-import { Row } from '../../components/ui/Row';
+import { Button } from '../../components/ui/Button';
+import { Failure } from '../../components/ui/Failure';
 import { Screen } from '../../components/ui/Screen';
+import { Segments } from '../../components/ui/Segments';
 import { Unloaded } from '../../components/ui/Unloaded';
 import { useProfile } from '../../hooks/accounts/useProfile';
+import { useRecording } from '../../hooks/activities/useRecording';
 import { useChoosing, useStoredChallenges } from '../../hooks/challenges/useChoosing';
-import { useStanding } from '../../hooks/rewards/useRewards';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 
-export function TodayScreen(): ReactElement {
+const VIEWS = ['challenges', 'food'] as const;
+export type TodayView = (typeof VIEWS)[number];
+
+type Props = { route: { params?: { view?: TodayView } } };
+
+export function TodayScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
   // Reading these here stores them for choosing offline.
   const { query, choosing } = useChoosing();
   useStoredChallenges();
-  const today = choosing?.today;
   const profile = useProfile();
+  const isRecording = useRecording() !== null;
   useRefreshOnFocus(query.refetch);
   useRefreshOnFocus(profile.refetch);
-  const standing = useStanding().data;
-  const user = profile.data;
-  if (!today || !user) return <Unloaded query={today ? profile : query} />;
+  if (!choosing || !profile.data) return <Unloaded query={choosing ? profile : query} />;
 
+  const { today } = choosing;
+  const view = route.params?.view ?? 'challenges';
   return (
     <>
       <Screen>
+        <Segments
+          values={VIEWS}
+          value={view}
+          labelOf={(value) => t(`food.views.${value}`)}
+          onChange={(value) => navigation.navigate('Tabs', { screen: 'Today', params: { view: value } })}
+        />
         <SyncNotice />
-        {query.error && <Notice text={query.error.message} />}
-        <DayCard today={today} user={user} />
-        <Row>
-          <FigureCard icon="flash" accent="indigo" value={user.xp} caption={t('today.xp')} />
-          <FigureCard icon="wallet" accent="amber" value={user.coins} caption={t('today.coins')} />
-        </Row>
-        {standing?.savingFor && (
-          <Card>
-            <SavingGoal reward={standing.savingFor} standing={{ ...standing, coins: user.coins }} />
-          </Card>
+        <Failure of={query} />
+        {isRecording && <Button label={t('tracker.backTo')} onPress={() => navigation.navigate('Tracker')} />}
+        {view === 'food' ? (
+          <FoodDay foods={today.foods} />
+        ) : (
+          <DayOverview today={today} user={profile.data} />
         )}
-        <GoalList today={today} />
-        <SampleNotice />
       </Screen>
-      <PlusMenu
-        items={today.challenges}
-        onAdd={() => navigation.navigate('Picker')}
-        onLog={(id) => navigation.navigate('Challenge', { id })}
-      />
+      <PlusMenu items={today.challenges} />
     </>
   );
 }

@@ -1,3 +1,7 @@
+import type { Instant } from '@fitness/domain/rules/days';
+import type { PoseFrame } from '@fitness/domain/rules/pushUps';
+import type { Fix } from '@fitness/domain/rules/route';
+
 export interface SecretStorage {
   read(key: string): Promise<string | null>;
   write(key: string, value: string): Promise<void>;
@@ -30,4 +34,30 @@ export type PermissionState = 'granted' | 'denied' | 'unasked' | 'unavailable';
 export interface Permission {
   status(): Promise<PermissionState>;
   request(): Promise<PermissionState>;
+}
+
+export interface Workout {
+  id: string;
+  start: number;
+  end: number;
+  /** Without its pauses. */
+  seconds: number;
+}
+
+/** What a device measured between two instants, leaving out what was typed into it. Each rejects where it doesn't know. */
+export interface HealthSource extends Permission {
+  steps(from: Instant, to: Instant): Promise<number>;
+  workouts(from: Instant, to: Instant): Promise<Workout[]>;
+}
+
+export interface LocationSource {
+  /** Call it once, as the app loads: a phone can start the app just to deliver fixes. */
+  onFixes(receive: (fixes: Fix[]) => Promise<void>): void;
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export interface PoseCameraProps {
+  onPose(frame: PoseFrame): void;
+  onError(error: Error): void;
 }

@@ -1,5 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 import type { PickedFile } from './contracts';
 import { files } from './files';
@@ -10,8 +14,8 @@ export async function pickDocument(): Promise<PickedFile | null> {
   return asset ? { name: asset.name, size: asset.size ?? 0, read: () => files.read(asset.uri) } : null;
 }
 
-export async function pickPicture(): Promise<Uint8Array | null> {
-  const { assets } = await launchImageLibraryAsync({
+export async function pickPicture(from: 'library' | 'camera' = 'library'): Promise<Uint8Array | null> {
+  const { assets } = await (from === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({
     quality: 0.8,
     // Turns an iPhone's HEIC into JPEG.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,

@@ -1,0 +1,62 @@
+import { MAX_PAUSES } from '@fitness/domain/rules/route';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { useFinishRecording } from '../../hooks/activities/useActivities';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n';
+import { recorder, secondsOf } from '../../services/recorder';
+import type { Recording } from '../../stores/recordingStore';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Dock } from '../ui/Dock';
+import { Failure } from '../ui/Failure';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { RouteFigures } from './RouteFigures';
+
+type Props = { recording: Recording; finish: ReturnType<typeof useFinishRecording> };
+
+export function LiveRecording({ recording, finish }: Props): ReactElement {
+  const now = useNow(1000);
+  const [discarding, setDiscarding] = useState(false);
+  const isPaused = recording.pausedAt !== null;
+  const toggle = useMutation({ mutationFn: isPaused ? recorder.resume : recorder.pause });
+  const note = recording.weakSignal
+    ? t('tracker.weak')
+    : recording.points.length === 0 && t('tracker.waiting');
+  return (
+    <>
+      <Screen>
+        <RouteFigures route={recording.route} seconds={secondsOf(recording, now)} />
+        {note && !isPaused && <Notice accent="amber" icon="navigate" text={note} />}
+        {isPaused && (
+          <Button look="danger" label={t('tracker.discard')} onPress={() => setDiscarding(true)} />
+        )}
+      </Screen>
+      <Dock>
+        <Failure of={toggle} />
+        <Failure of={finish} />
+        <Row>
+          <Button
+            grow
+            look="soft"
+            label={t(isPaused ? 'tracker.resume' : 'tracker.pause')}
+            disabled={recording.pauses.length >= MAX_PAUSES}
+            onPress={() => toggle.mutate()}
+          />
+          <Button grow label={t('tracker.finish')} busy={finish.isPending} onPress={() => finish.mutate()} />
+        </Row>
+      </Dock>
+      {discarding && (
+        <ConfirmSheet
+          title={t('tracker.discardTitle')}
+          action={t('tracker.discard')}
+          onConfirm={recorder.discard}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}

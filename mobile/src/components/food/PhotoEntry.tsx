@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+
+import { useServiceInfo } from '../../hooks/accounts/useProfile';
+import { useEstimate, useFoodActions } from '../../hooks/food/useFood';
+import { usePictureUpload } from '../../hooks/usePictureUpload';
+import { t } from '../../i18n';
+import { ModelNotice } from '../coach/ModelNotice';
+import { Button } from '../ui/Button';
+import { Failure } from '../ui/Failure';
+import { Notice } from '../ui/Notice';
+import type { EntryProps } from './BarcodeEntry';
+import { FoodForm } from './FoodForm';
+
+export function PhotoEntry({ meal, onDone }: EntryProps): ReactElement {
+  const { add } = useFoodActions();
+  const estimate = useEstimate();
+  const photo = usePictureUpload((body) => estimate.mutateAsync({ body }));
+  const [step, setStep] = useState(0);
+  const lacksModel = useServiceInfo().data?.hasModel === false;
+  const items = lacksModel ? [] : estimate.data?.items;
+
+  if (!items) {
+    return (
+      <ModelNotice>
+        <Button
+          label={t('food.takePhoto')}
+          busy={estimate.isPending}
+          onPress={() => photo.mutate('camera')}
+        />
+        <Button
+          look="soft"
+          label={t('common.choosePicture')}
+          disabled={estimate.isPending}
+          onPress={() => photo.mutate()}
+        />
+        <Failure of={photo} />
+      </ModelNotice>
+    );
+  }
+
+  const food = items[step];
+  const next = (): void => (step + 1 < items.length ? setStep(step + 1) : onDone());
+  return (
+    <>
+      <Notice
+        accent="blue"
+        icon="information-circle"
+        text={
+          food
+            ? t('food.estimate', { step: step + 1, total: items.length })
+            : t(lacksModel ? 'food.noModel' : 'food.noFoods')
+        }
+      />
+      <FoodForm
+        key={step}
+        food={food}
+        onSave={(values) => add({ ...values, meal, method: food ? 'photo' : 'manual', productCode: null })}
+        onSaved={next}
+      />
+      {food && <Button look="plain" label={t('food.skip')} onPress={next} />}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+export const tracker = {
+  title: 'Activity tracker',
+  tile: 'Run, walk or ride',
+  types: { run: 'Run', walk: 'Walk', ride: 'Ride' },
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  finish: 'Finish',
+  recording: 'Recording your route',
+  backTo: 'Back to your recording',
+  map: 'Your route',
+  distance: 'km',
+  duration: 'Time',
+  pace: 'min per km',
+  waiting: 'Waiting for a GPS fix…',
+  weak: 'The GPS signal is too vague to use. Move into the open, and check that precise location is allowed.',
+  keepOpen: 'In a browser, recording goes on only while this page is in front.',
+  saved: '{{type}} saved',
+  discarded: 'Not saved: an activity needs at least 60 seconds and 50 metres.',
+  discard: 'Discard',
+  discardTitle: 'Discard this recording?',
+} as const;
+
+export const pushUps = {
+  title: 'Push-up counter',
+  count_one: '{{count}} push-up',
+  count_other: '{{count}} push-ups',
+  hints: {
+    stepBack: 'Step back so your whole upper body is visible',
+    placePhone: 'Get into a push-up position, with the phone on the floor to your side',
+  },
+  starting: 'Starting the camera…',
+  help: 'Stand the phone upright on the floor, about two metres to your side. No video leaves this device.',
+  failed: "The camera or the pose model didn't start.",
+  saved: 'Saved {{amount}}',
+} as const;

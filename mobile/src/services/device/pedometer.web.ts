@@ -1,0 +1,1 @@
+export { healthStore as pedometer } from './healthStore';

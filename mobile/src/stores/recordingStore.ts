@@ -1,0 +1,21 @@
+import type { GpsType, MeasuredRoute, Pause, RoutePoint } from '@fitness/domain/rules/route';
+import { create } from 'zustand';
+
+export interface RecordingHead {
+  clientId: string;
+  userId: string | undefined;
+  type: GpsType;
+  startedAt: number;
+  pauses: Pause[];
+  pausedAt: number | null;
+}
+
+/** `points` and `route` grow in place; the recording around them is replaced at each change. */
+export interface Recording extends RecordingHead {
+  points: RoutePoint[];
+  route: MeasuredRoute;
+  /** The latest fix was too vague to use. */
+  weakSignal: boolean;
+}
+
+export const recordingStore = create<{ recording: Recording | null }>(() => ({ recording: null }));
