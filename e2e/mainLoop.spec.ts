@@ -1,5 +1,5 @@
 import { PASSWORD } from '../backend/test/support/world.ts';
-import { button, expect, logPages, openTab, sees, signIn, test, text } from './support/fixtures.ts';
+import { button, expect, field, logPages, openTab, sees, signIn, test, text } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
 
 test('a new account joins, completes, earns, redeems and sees its code', async ({
@@ -14,7 +14,7 @@ test('a new account joins, completes, earns, redeems and sees its code', async (
   await page.goto('/');
   await button(page, 'New here? Create an account').click();
   await page.getByLabel('Email').last().fill('new@example.com');
-  await page.getByLabel('Password').last().fill(PASSWORD);
+  await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
   await page.getByLabel('Display name').fill('newcomer');
   await page.getByRole('checkbox', { name: 'Reading' }).click();

@@ -10,6 +10,7 @@ const PUBLIC: Route[] = [
   'POST /auth/sign-up',
   'POST /auth/sign-in',
   'POST /auth/refresh',
+  'POST /auth/reset',
 ];
 const ROUTES = Object.keys(api) as Route[];
 const params = { code: 'x', id: 'x', challengeId: 'x', clientId: 'x' };

@@ -15,7 +15,7 @@ test('an oversized value in any query field gets a 400 that names the field', as
       const answer = await operator.attempt(route, {
         params: { code: 'x', id: 'x', challengeId: 'x' },
         body: takesFile && Buffer.from('file'),
-        query: { [field]: 'x'.repeat(5000) },
+        query: { communityId: 'x', [field]: 'x'.repeat(5000) },
       });
       expect.soft(answer, `${route} ${field}`).toMatchObject({ status: 400, body: { errors: [{ field }] } });
     }

@@ -16,7 +16,7 @@ export const test = base.extend<{ world: World }>({
     const world = await createWorld({
       start: new Date().toISOString(),
       timezone: timezoneId,
-      env: { BILLING: 'local' },
+      env: { BILLING: 'local', LIVE_BETA: 'true' },
       webRoot: resolve('dist/web'),
     });
     await world.app.listen({ host: '127.0.0.1', port: 0 });
@@ -37,7 +37,7 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 export async function signIn(page: Page, { email }: Member) {
   await page.goto('/app/');
   await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password').fill(PASSWORD);
+  await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Sign in').click();
   await expect(page.getByTestId('figure-XP')).toBeVisible();
 }

@@ -53,6 +53,8 @@ export async function buildApp(
   const router = createRouter(app, runtime);
   serviceRoutes(router, { sampleData });
   for (const addRoutes of SUBJECT_ROUTES) addRoutes(router);
+  if (runtime.settings.LIVE_BETA)
+    await app.register((await import('./http/liveSockets.ts')).liveSockets, { runtime });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 
   if (webRoot) {

@@ -5,6 +5,7 @@ export function serviceRoutes(route: Router, { sampleData }: { sampleData: boole
   route.read('GET /service', ({ settings }) => ({
     sampleData,
     billing: settings.BILLING,
+    liveBeta: settings.LIVE_BETA,
     hasModel: Boolean(settings.COACH_URL),
   }));
 }

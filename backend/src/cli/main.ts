@@ -25,6 +25,11 @@ admin
   .description('make an existing account an operator')
   .action(async (email: string) => (await import('./adminGrant.ts')).adminGrant(email));
 
+admin
+  .command('reset-password <email>')
+  .description('print a one-time code with which a member sets a new password')
+  .action(async (email: string) => (await import('./adminResetPassword.ts')).adminResetPassword(email));
+
 program
   .command('audit')
   .description('check every stored total against its records')

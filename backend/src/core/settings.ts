@@ -10,6 +10,7 @@ const environment = z.object({
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
   TRUST_PROXY: z.string().default('loopback'),
   BILLING: z.enum(['none', 'local']).default('none'),
+  LIVE_BETA: z.stringbool().default(false),
   COACH_URL: z.url({ protocol: /^https?$/ }).optional(),
   COACH_MODEL: z.string().optional(),
   COACH_KEY: z.string().optional(),

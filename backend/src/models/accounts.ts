@@ -36,7 +36,10 @@ export const users = sqliteTable(
     redemptionsPaused: integer({ mode: 'boolean' }).notNull().default(false),
     onboarded: integer({ mode: 'boolean' }).notNull().default(false),
     modelNoticeRead: integer({ mode: 'boolean' }).notNull().default(false),
+    morningReminder: text(),
+    streakReminder: text(),
     createdAt: text().notNull(),
+    deletedAt: text(),
   },
   (table) => [check('balance_not_negative', sql`${table.coins} >= 0`)],
 );
@@ -46,7 +49,7 @@ export const tokens = sqliteTable(
   'tokens',
   {
     hash: text().primaryKey(),
-    use: text({ enum: ['access', 'refresh'] }).notNull(),
+    use: text({ enum: ['access', 'refresh', 'reset'] }).notNull(),
     userId: text()
       .notNull()
       .references(() => users.id),

@@ -1,4 +1,5 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { COACH_ROLES } from '@fitness/domain/schemas/coach';
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { users } from './accounts.ts';
 
@@ -14,4 +15,24 @@ export const modelUses = sqliteTable(
     used: integer().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.date, table.purpose] })],
+);
+
+export const coachMessages = sqliteTable(
+  'coach_messages',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id),
+    /** A question and its reply share these. */
+    clientId: text().notNull(),
+    requestHash: text().notNull(),
+    role: text({ enum: COACH_ROLES }).notNull(),
+    text: text().notNull(),
+    createdAt: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('coach_by_client_id').on(table.userId, table.clientId, table.role),
+    index('coach_by_user').on(table.userId, table.id),
+  ],
 );

@@ -48,14 +48,17 @@ function isPlank({ shoulder, wrist, hip, knee }: Side): boolean {
   return degrees(Math.atan2(across, down)) >= MIN_LEAN_DEGREES && wrist[1] > shoulder[1] && handsOnFloor;
 }
 
-/** A rep counts when the clearer elbow goes below 90° and then back above 160°. */
+/** A rep counts when the elbows go below 90° and then back above 160°. */
 export function countFrame(count: PushUpCount, { t, points }: PoseFrame): PushUpCount {
   const [left, right] = [sideOf(points ?? [], 0), sideOf(points ?? [], 1)];
   const side = clarityOf(left) >= clarityOf(right) ? left : right;
   if (clarityOf(side) < MIN_VISIBILITY) return { ...count, hint: 'stepBack' };
   if (!isPlank(side)) return { ...count, hint: 'placePhone' };
 
-  const angle = elbowAngle(side);
+  // The arms bend together, so each is a reading of one angle, worth as much as it is clear.
+  const angle =
+    (elbowAngle(left) * clarityOf(left) + elbowAngle(right) * clarityOf(right)) /
+    (clarityOf(left) + clarityOf(right));
   const wasDown = count.isDown && (count.hint === null || t - count.seenAt <= FORGET_AFTER_MS);
   const rose = wasDown && angle > STRAIGHT_DEGREES;
   return {

@@ -4,7 +4,8 @@ import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
 import { comparisonKey } from '../rules/names.ts';
 import { TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
-import { countryInput, day, id, idInput, instant, line, timeZoneInput } from './fields.ts';
+import { clockTime, countryInput, day, id, idInput, instant, line, timeZoneInput } from './fields.ts';
+import { pictureUpload } from './pictures.ts';
 
 export const ROLES = ['member', 'creator', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
@@ -19,6 +20,10 @@ export const newPassword = password.min(8, 'Use at least 8 characters');
 export const signInInput = z.object({ email, password: password.min(1, 'Enter your password') });
 export const signUpInput = z.object({ email, password: newPassword, timezone: timeZoneInput });
 
+const currentPassword = password.min(1, 'Enter your password');
+export const passwordChange = z.object({ password: currentPassword, newPassword });
+export const passwordReset = z.object({ email, code: line(1, 40), newPassword });
+
 export const profileInput = z.object({
   displayName: line(3, 20).refine((name) => comparisonKey(name).length >= 3, 'Use at least 3 characters'),
   interests: z
@@ -28,6 +33,8 @@ export const profileInput = z.object({
   timezone: timeZoneInput,
   country: countryInput.nullable(),
   savingFor: idInput.nullable().describe('The reward to pin as a saving goal'),
+  morningReminder: clockTime.nullable(),
+  streakReminder: clockTime.nullable().describe('Shown on a day with no completion yet'),
   creatorMode: z.boolean(),
   onboarded: z.literal(true),
   modelNoticeRead: z.literal(true),
@@ -52,6 +59,8 @@ export const user = z.object({
   lastStreakDate: day.nullable(),
   timezone: z.string(),
   country: z.string().nullable(),
+  morningReminder: z.string().nullable(),
+  streakReminder: z.string().nullable(),
   onboarded: z.boolean(),
   modelNoticeRead: z.boolean().describe('The member has been told what is sent to the model'),
   createdAt: instant,
@@ -80,6 +89,24 @@ export const accountEndpoints = {
     response: tokenPair,
   },
   'POST /auth/sign-out': { summary: "End this device's sign-in" },
+  'POST /auth/reset': {
+    summary: "Set a new password with an operator's one-time code",
+    access: 'public',
+    rate: 'credentials',
+    body: passwordReset,
+    response: tokenPair,
+  },
+  'POST /me/password': {
+    summary: 'Change the password, which signs other devices out',
+    rate: 'credentials',
+    body: passwordChange,
+  },
+  'PUT /me/avatar': { summary: 'Set the profile picture', ...pictureUpload, response: user },
+  'DELETE /me': {
+    summary: 'Delete the account, at once and for good',
+    rate: 'credentials',
+    body: z.object({ password: currentPassword }),
+  },
   'GET /me': { summary: 'The signed-in member', response: user },
   'PATCH /me': { summary: 'Change the profile', body: profileInput.partial(), response: user },
 } as const satisfies Endpoints;

@@ -4,15 +4,19 @@ import { accountEndpoints } from './accounts.ts';
 import { activityEndpoints } from './activities.ts';
 import { billingEndpoints } from './billing.ts';
 import { challengeEndpoints } from './challenges.ts';
+import { coachEndpoints } from './coach.ts';
 import { coinEndpoints } from './coins.ts';
 import { communityEndpoints } from './communities.ts';
 import { foodEndpoints } from './food.ts';
 import { giftCodeEndpoints } from './giftCodes.ts';
+import { leaderboardEndpoints } from './leaderboard.ts';
+import { liveEndpoints } from './live.ts';
 import { pickEndpoints } from './picks.ts';
 import { pictureEndpoints } from './pictures.ts';
 import { programmeEndpoints } from './programme.ts';
 import { progressEndpoints } from './progress.ts';
 import { queueEndpoints } from './queue.ts';
+import { reportEndpoints } from './reports.ts';
 import { rewardAdminEndpoints } from './rewardAdmin.ts';
 import { rewardEndpoints } from './rewards.ts';
 import { serviceEndpoints } from './service.ts';
@@ -23,7 +27,11 @@ export const api = {
   ...activityEndpoints,
   ...billingEndpoints,
   ...challengeEndpoints,
+  ...coachEndpoints,
   ...coinEndpoints,
+  ...leaderboardEndpoints,
+  ...liveEndpoints,
+  ...reportEndpoints,
   ...communityEndpoints,
   ...foodEndpoints,
   ...pickEndpoints,

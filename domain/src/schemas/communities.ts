@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { KINDS } from '../rules/kinds.ts';
 import { PRICE_TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
-import { clientId, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
+import { clientId, day, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
+import { pictureUpload } from './pictures.ts';
 
 export const MEMBERSHIP_STATUSES = ['active', 'lapsed', 'left'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
@@ -24,11 +25,20 @@ export const community = z.object({
   priceTier: z.enum(PRICE_TIERS),
   memberCount: z.number(),
   coinsStopped: z.boolean(),
+  hidden: z.boolean(),
   kinds: z.array(z.enum(KINDS)).describe('The kinds of its challenges'),
   membership: z.enum(MEMBERSHIP_STATUSES).nullable(),
   createdAt: instant,
 });
 export type Community = z.infer<typeof community>;
+
+const communityFigures = z.object({
+  members: z.number(),
+  active: z.number().describe('People who made progress in the last 7 days'),
+  days: z.array(z.object({ date: day, active: z.number() })),
+  revenueCents: z.number().describe('From recorded purchases, which are simulated'),
+});
+export type CommunityFigures = z.infer<typeof communityFigures>;
 
 export const communityEndpoints = {
   'GET /communities': {
@@ -48,6 +58,29 @@ export const communityEndpoints = {
     rate: 'costly',
     body: communityInput.extend({ clientId }),
     response: community,
+  },
+  'PATCH /communities/:id': {
+    summary: "Edit one's own community. A new price applies to new members.",
+    access: 'creator',
+    body: communityInput.partial(),
+    response: community,
+  },
+  'PUT /communities/:id/cover': {
+    summary: 'Set the cover image',
+    access: 'creator',
+    ...pictureUpload,
+    response: community,
+  },
+  'GET /communities/:id/figures': {
+    summary: "One's own community's members and revenue",
+    access: 'creator',
+    rate: 'costly',
+    response: communityFigures,
+  },
+  'GET /me/own-communities': {
+    summary: 'The communities that one has created',
+    query: pageQuery,
+    response: pageOf(community),
   },
   'PUT /communities/:id/membership': { summary: 'Join', response: community },
   'DELETE /communities/:id/membership': {

@@ -21,6 +21,10 @@ export const TRAIL_ACTIONS = [
   'resumed',
   'stoppedCoins',
   'restartedCoins',
+  'hid',
+  'unhid',
+  'confirmedReport',
+  'dismissedReport',
   'exported',
 ] as const;
 export type TrailAction = (typeof TRAIL_ACTIONS)[number];
@@ -67,9 +71,9 @@ export const programmeEndpoints = {
     body: pause,
   },
   'PATCH /admin/communities/:id': {
-    summary: "Stop or restart a community's coins, from now on",
+    summary: "Stop a community's coins from now on, or hide it from those who are not in it",
     access: 'admin',
-    body: z.object({ coinsStopped: z.boolean() }).partial(),
+    body: z.object({ coinsStopped: z.boolean(), hidden: z.boolean() }).partial(),
   },
   'GET /admin/trail': {
     summary: 'Who did what, newest first',

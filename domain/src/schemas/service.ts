@@ -5,6 +5,7 @@ import type { Endpoints } from './endpoint.ts';
 const serviceInfo = z.object({
   sampleData: z.boolean().describe('This server holds made-up demo content'),
   billing: z.enum(['none', 'local']),
+  liveBeta: z.boolean(),
   hasModel: z.boolean().describe('Without one, a stand-in answers as the coach, and photos get no estimate'),
 });
 export type ServiceInfo = z.infer<typeof serviceInfo>;

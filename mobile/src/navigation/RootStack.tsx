@@ -6,12 +6,12 @@ import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '../components/ui/IconButton';
 import { t } from '../i18n';
+import { colors } from '../theme/tokens';
 import { screenNamed } from './loadScreen';
 import { linking, PAGE_NAMES, PAGES, type RootRoutes } from './routes';
 import { framed } from './ScreenFrame';
 import { Tabs } from './Tabs';
 import { titleBar } from './titleBar';
-import { colors } from '../theme/tokens';
 
 type Props = { user: User | null };
 
@@ -58,6 +58,11 @@ export function RootStack({ user }: Props): ReactElement {
           <Stack.Group screenOptions={{ headerShown: false }}>
             <Stack.Screen name="SignIn" component={screenNamed('SignInScreen')} />
             <Stack.Screen name="SignUp" component={screenNamed('SignInScreen')} />
+            <Stack.Screen
+              name="Reset"
+              component={screenNamed('ResetScreen')}
+              options={{ headerShown: true, title: t('settings.password.reset') }}
+            />
           </Stack.Group>
         )}
         {user?.onboarded === false && (

@@ -15,7 +15,13 @@ import { titleBar } from './titleBar';
 type Props = { first: keyof TabRoutes };
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-const ICONS = { Today: 'home', Communities: 'people', Rewards: 'gift', Profile: 'person' } as const;
+const ICONS = {
+  Today: 'home',
+  Communities: 'people',
+  Rewards: 'gift',
+  Coach: 'chatbubble-ellipses',
+  Profile: 'person',
+} as const;
 
 export function Tabs({ first }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
@@ -31,6 +37,7 @@ export function Tabs({ first }: Props): ReactElement {
         title: t(`tabs.${name}`),
         tabBarStyle: { height: 62 + bottom, paddingTop: space.xs },
         tabBarLabelStyle: { fontSize: 11, fontFamily: 'System' },
+        tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.muted,
         tabBarIcon: ({ focused, color }) => (
           <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />
@@ -47,6 +54,7 @@ export function Tabs({ first }: Props): ReactElement {
           tabBarBadgeStyle: { backgroundColor: colors.danger },
         }}
       />
+      <Tab.Screen name="Coach" component={screenNamed('CoachScreen')} />
       <Tab.Screen name="Profile" component={screenNamed('ProfileScreen')} />
     </Tab.Navigator>
   );

@@ -13,6 +13,7 @@ export type TabRoutes = {
   Today: { view?: TodayView } | undefined;
   Communities: undefined;
   Rewards: { view?: RewardsView } | undefined;
+  Coach: undefined;
   Profile: undefined;
 };
 
@@ -26,6 +27,18 @@ type PageRoutes = {
   Food: { clientId?: string } | undefined;
   Permissions: undefined;
   Reward: ById;
+  Leaderboard: ById;
+  Live: ById;
+  EditProfile: undefined;
+  Password: undefined;
+  Privacy: undefined;
+  BugReport: undefined;
+  Paywall: undefined;
+  Subscriptions: undefined;
+  Creator: undefined;
+  Studio: ById;
+  CommunityEditor: Partial<ById>;
+  ChallengeEditor: { communityId: string; id?: string };
   Admin: undefined;
   RewardEditor: Partial<ById>;
   Codes: ById;
@@ -35,6 +48,7 @@ type PageRoutes = {
 export type RootRoutes = PageRoutes & {
   SignIn: undefined;
   SignUp: undefined;
+  Reset: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 };
@@ -50,6 +64,18 @@ export const PAGES: Record<keyof PageRoutes, { path: string; title: string }> = 
   Food: { path: 'food', title: t('food.title') },
   Permissions: { path: 'permissions', title: t('permissions.title') },
   Reward: { path: 'rewards/:id', title: t('rewards.title') },
+  Leaderboard: { path: 'communities/:id/leaderboard', title: t('leaderboard.title') },
+  Live: { path: 'live/:id', title: t('live.title') },
+  EditProfile: { path: 'edit-profile', title: t('settings.editProfile') },
+  Password: { path: 'password', title: t('settings.password.title') },
+  Privacy: { path: 'privacy', title: t('settings.privacy.title') },
+  BugReport: { path: 'report', title: t('reports.title') },
+  Paywall: { path: 'plans', title: t('billing.plans') },
+  Subscriptions: { path: 'subscriptions', title: t('billing.subscriptions') },
+  Creator: { path: 'creator', title: t('creator.title') },
+  Studio: { path: 'creator/studio/:id', title: t('creator.title') },
+  CommunityEditor: { path: 'creator/community/:id?', title: t('communities.title') },
+  ChallengeEditor: { path: 'creator/challenge/:communityId/:id?', title: t('creator.editor') },
   Admin: { path: 'admin', title: t('admin.title') },
   RewardEditor: { path: 'admin/reward/:id?', title: t('admin.catalog.editor') },
   Codes: { path: 'admin/codes/:id', title: t('admin.codes.title') },
@@ -66,9 +92,16 @@ export const linking: LinkingOptions<RootRoutes> = {
     screens: {
       SignIn: 'sign-in',
       SignUp: 'sign-up',
+      Reset: 'reset',
       Onboarding: 'welcome',
       Tabs: {
-        screens: { Today: 'today', Communities: 'communities', Rewards: 'rewards', Profile: 'profile' },
+        screens: {
+          Today: 'today',
+          Communities: 'communities',
+          Rewards: 'rewards',
+          Coach: 'coach',
+          Profile: 'profile',
+        },
       },
       ...Object.fromEntries(PAGE_NAMES.map((name) => [name, PAGES[name].path])),
     },

@@ -19,3 +19,18 @@ export { PermissionsScreen } from './accounts/PermissionsScreen';
 export { PushUpsScreen } from './activities/PushUpsScreen';
 export { TrackerScreen } from './activities/TrackerScreen';
 export { FoodScreen } from './food/FoodScreen';
+
+export { EditProfileScreen } from './accounts/EditProfileScreen';
+export { PasswordScreen } from './accounts/PasswordScreen';
+export { PrivacyScreen } from './accounts/PrivacyScreen';
+export { ResetScreen } from './accounts/ResetScreen';
+export { PaywallScreen } from './billing/PaywallScreen';
+export { SubscriptionsScreen } from './billing/SubscriptionsScreen';
+export { CoachScreen } from './coach/CoachScreen';
+export { LeaderboardScreen } from './communities/LeaderboardScreen';
+export { ChallengeEditorScreen } from './creator/ChallengeEditorScreen';
+export { CommunityEditorScreen } from './creator/CommunityEditorScreen';
+export { CreatorScreen } from './creator/CreatorScreen';
+export { StudioScreen } from './creator/StudioScreen';
+export { LiveScreen } from './live/LiveScreen';
+export { BugReportScreen } from './reports/BugReportScreen';

@@ -2,6 +2,7 @@ import type { PendingChange } from '@fitness/domain/rules/projection';
 import type { Route, Sent } from '@fitness/domain/schemas/api';
 import { createStore, type StoreApi } from 'zustand';
 
+import { backoffMs } from './backoff';
 import { isRefusal } from './failure';
 
 export type QueuedWrite = { [R in Route]: { route: R; sent: Sent<R> } }[Route] & {
@@ -25,7 +26,6 @@ export interface OutboxParts {
   exclusively(name: string, task: () => Promise<void>): Promise<void>;
 }
 
-const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
 /** One account's unsent writes. Each has its own storage key, so two browser tabs can't overwrite each other's. */
@@ -103,7 +103,7 @@ export class Outbox {
 
   private retryLater(): void {
     this.state.setState({ stalled: true });
-    const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-    if (this.running) this.retry = setTimeout(() => void this.flush(), ceiling * (0.5 + Math.random() / 2));
+    if (this.running)
+      this.retry = setTimeout(() => void this.flush(), backoffMs(this.failures++, LONGEST_RETRY_MS));
   }
 }

@@ -7,10 +7,12 @@ import type { Body } from '@fitness/domain/schemas/api';
 import { and, eq, ne } from 'drizzle-orm';
 
 import { clash, Problem } from '../../core/errors.ts';
+import { cleanImage } from '../../core/images.ts';
 import { users, type UserRow } from '../../models/accounts.ts';
 import { eliteDaysOf, tierAt } from '../billing/tiers.ts';
 import { pullPicksBackTo } from '../challenges/pickHistory.ts';
-import type { MemberContext } from '../context.ts';
+import type { MemberContext, Store } from '../context.ts';
+import { savePicture } from '../pictures/pictures.ts';
 import { loadReward } from '../rewards/catalog.ts';
 import { loadUser } from './users.ts';
 
@@ -57,10 +59,23 @@ export function updateProfile(ctx: MemberContext, change: Body<'PATCH /me'>): Us
       country: change.country,
       savingFor: change.savingFor && loadReward(ctx, change.savingFor).id,
       onboarded: change.onboarded,
+      morningReminder: change.morningReminder,
+      streakReminder: change.streakReminder,
       modelNoticeRead: change.modelNoticeRead,
       role: keepsRole ? user.role : change.creatorMode ? 'creator' : 'member',
     })
     .where(eq(users.id, user.id))
     .run();
   return readProfile(ctx);
+}
+
+const AVATAR_SIDE = 256;
+
+export async function setAvatar(store: Store<MemberContext>, file: Uint8Array): Promise<User> {
+  const bytes = await cleanImage(file, AVATAR_SIDE);
+  return store.write((ctx) => {
+    const avatarUrl = savePicture(ctx, `avatar:${ctx.userId}`, bytes);
+    ctx.db.update(users).set({ avatarUrl }).where(eq(users.id, ctx.userId)).run();
+    return readProfile(ctx);
+  });
 }

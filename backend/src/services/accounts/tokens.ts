@@ -1,6 +1,6 @@
 import { DAY_MS, earliest, MINUTE_MS, shiftInstant } from '@fitness/domain/rules/days';
 import type { TokenPair } from '@fitness/domain/schemas/accounts';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, ne } from 'drizzle-orm';
 
 import { Problem } from '../../core/errors.ts';
 import { newId } from '../../core/ids.ts';
@@ -9,7 +9,7 @@ import { param, prepared, rowWriter } from '../../db/prepared.ts';
 import { tokens, users } from '../../models/accounts.ts';
 import type { Caller, Context, MemberContext } from '../context.ts';
 
-const LIFETIME_MS = { access: 30 * MINUTE_MS, refresh: 90 * DAY_MS };
+const LIFETIME_MS = { access: 30 * MINUTE_MS, refresh: 90 * DAY_MS, reset: DAY_MS };
 // A used refresh token works a little longer, in case the reply with its successor was lost.
 const ROTATION_GRACE_MS = MINUTE_MS;
 
@@ -39,19 +39,29 @@ function holderOf({ db, now }: Context, token: string, use: TokenUse): Caller & 
   return holder;
 }
 
-export function issueTokens({ db, now }: Context, userId: string, deviceId: string = newId()): TokenPair {
-  const issue = (use: TokenUse): string => {
-    const token = newToken();
-    insertToken(db, {
-      hash: digest(token),
-      use,
-      userId,
-      deviceId,
-      expiresAt: shiftInstant(now, LIFETIME_MS[use]),
-    });
-    return token;
-  };
+export function storeToken(
+  { db, now }: Context,
+  token: string,
+  use: TokenUse,
+  holder: Omit<Caller, 'role'>,
+): string {
+  insertToken(db, { ...holder, hash: digest(token), use, expiresAt: shiftInstant(now, LIFETIME_MS[use]) });
+  return token;
+}
+
+export function issueTokens(ctx: Context, userId: string, deviceId: string = newId()): TokenPair {
+  const issue = (use: TokenUse): string => storeToken(ctx, newToken(), use, { userId, deviceId });
   return { userId, accessToken: issue('access'), refreshToken: issue('refresh') };
+}
+
+export function resetCodeHolder({ db, now }: Context, code: string): string | undefined {
+  return liveToken(db).get({ hash: digest(code), use: 'reset', now })?.userId;
+}
+
+export function revokeTokens({ db }: Context, userId: string, exceptDeviceId = ''): void {
+  db.delete(tokens)
+    .where(and(eq(tokens.userId, userId), ne(tokens.deviceId, exceptDeviceId)))
+    .run();
 }
 
 export function identifyCaller(ctx: Context, accessToken: string): Caller {

@@ -1,5 +1,5 @@
 import type { Day } from '@fitness/domain/rules/days';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { Problem } from '../../core/errors.ts';
 import { modelUses } from '../../models/coach.ts';
@@ -44,4 +44,14 @@ export async function withinAllowance<Result>(
     await store.write((ctx) => shiftUses(ctx, use, -1));
     throw error;
   }
+}
+
+export function usesOf({ db }: Context, { userId, date, purpose }: Use): number {
+  return (
+    db
+      .select()
+      .from(modelUses)
+      .where(and(eq(modelUses.userId, userId), eq(modelUses.date, date), eq(modelUses.purpose, purpose)))
+      .get()?.used ?? 0
+  );
 }

@@ -81,3 +81,7 @@ export function listJoined(ctx: MemberContext, { cursor }: Query<'GET /me/commun
     sql`${communities.id} in (select community_id from memberships where user_id = ${ctx.userId} and status != 'left')`,
   );
 }
+
+export function listOwn(ctx: MemberContext, { cursor }: Query<'GET /me/own-communities'>): Page<Community> {
+  return pageOfCommunities(ctx, cursor, eq(communities.creatorId, ctx.userId));
+}

@@ -27,3 +27,11 @@ export function readPublicPicture({ db }: Context, id: string): Buffer {
     'picture',
   ).bytes;
 }
+
+export function readPicture({ db }: Context, slot: string): Buffer {
+  return found(db.select().from(pictures).where(eq(pictures.slot, slot)).get(), 'picture').bytes;
+}
+
+export function deletePicture({ db }: Context, slot: string): void {
+  db.delete(pictures).where(eq(pictures.slot, slot)).run();
+}

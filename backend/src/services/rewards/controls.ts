@@ -36,12 +36,13 @@ export function moderateCommunity(
   id: string,
   change: Body<'PATCH /admin/communities/:id'>,
 ): void {
-  const { name: subject, coinsStopped } = loadCommunity(ctx, id);
+  const { name: subject, coinsStopped, hidden } = loadCommunity(ctx, id);
   ctx.db
     .update(communities)
     .set({ coinsStopped, ...change })
     .where(eq(communities.id, id))
     .run();
+  if (change.hidden === !hidden) recordAction(ctx, hidden ? 'unhid' : 'hid', { subject });
   if (change.coinsStopped === !coinsStopped)
     recordAction(ctx, coinsStopped ? 'restartedCoins' : 'stoppedCoins', { subject });
 }

@@ -25,7 +25,9 @@ export function readFigures(ctx: Context): ProgrammeFigures {
     db.select({ total: count() }).from(redemptions).where(filter).get()?.total ?? 0;
   return {
     paused: isOn(ctx, 'redemptionsPaused'),
-    coinsOutstanding: db.get<{ coins: number }>(sql`select total(coins) as coins from users`).coins,
+    coinsOutstanding: db.get<{ coins: number }>(
+      sql`select total(coins) as coins from users where deleted_at is null`,
+    ).coins,
     pending: requestsWhere(eq(redemptions.status, 'pending')),
     problems: requestsWhere(hasOpenReport),
     faceValues: db.all(sql`

@@ -10,7 +10,7 @@ import { Toggle } from '../ui/Toggle';
 
 type Props = { community: Community };
 
-export function CommunityControls({ community: { id, coinsStopped } }: Props): ReactElement {
+export function CommunityControls({ community: { id, coinsStopped, hidden } }: Props): ReactElement {
   const moderate = useControl('PATCH /admin/communities/:id');
   const change = (body: Body<'PATCH /admin/communities/:id'>): void =>
     moderate.mutate({ params: { id }, body });
@@ -21,6 +21,12 @@ export function CommunityControls({ community: { id, coinsStopped } }: Props): R
         on={coinsStopped}
         busy={moderate.isPending}
         onChange={(on) => change({ coinsStopped: on })}
+      />
+      <Toggle
+        label={t('admin.control.hide')}
+        on={hidden}
+        busy={moderate.isPending}
+        onChange={(on) => change({ hidden: on })}
       />
       <Failure of={moderate} />
     </Card>

@@ -1,12 +1,15 @@
 import { MEMBERSHIP_CENTS } from '@fitness/domain/rules/prices';
 import type { Community } from '@fitness/domain/schemas/communities';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { t } from '../../i18n';
 import { monthlyPrice } from '../../i18n/money';
 import { kindLooks } from '../../theme/kinds';
+import { radius } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
+import { Picture } from '../ui/Picture';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -18,6 +21,7 @@ export function CommunityCard({ community, onPress, children }: Props): ReactEle
   const price = priceTier === 'free' ? t('communities.free') : monthlyPrice(MEMBERSHIP_CENTS[priceTier]);
   return (
     <Card onPress={onPress}>
+      {community.coverUrl && <Picture url={community.coverUrl} style={styles.cover} />}
       <Headline
         {...kindLooks[kinds[0] ?? 'custom']}
         title={name}
@@ -35,8 +39,11 @@ export function CommunityCard({ community, onPress, children }: Props): ReactEle
       <Row wrap>
         <Pill accent="grey" icon="people" label={t('communities.members', { count: memberCount })} />
         <Pill accent={priceTier === 'free' ? 'indigo' : 'amber'} label={price} />
+        {community.hidden && <Pill accent="red" label={t('creator.hidden')} />}
       </Row>
       {children}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ cover: { height: 120, borderRadius: radius.button } });

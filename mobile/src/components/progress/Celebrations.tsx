@@ -5,6 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useToday } from '../../hooks/progress/useToday';
 import { t } from '../../i18n';
 import { buzzSuccess } from '../../services/device/haptics';
+import { askForReview } from '../../services/device/review';
 import { UnlockedRewards } from '../rewards/UnlockedRewards';
 import { Button } from '../ui/Button';
 import { IconDisc } from '../ui/IconDisc';
@@ -38,7 +39,13 @@ export function Celebrations({ level }: Props): ReactElement | null {
       </Animated.View>
       <Text centred>{badge ? t('today.badge', { level: badge }) : t('today.levelUpHelp')}</Text>
       <UnlockedRewards from={seenLevel} to={level} />
-      <Button label={t('today.keepGoing')} onPress={() => setSeenLevel(level)} />
+      <Button
+        label={t('today.keepGoing')}
+        onPress={() => {
+          setSeenLevel(level);
+          askForReview();
+        }}
+      />
     </Sheet>
   );
 }

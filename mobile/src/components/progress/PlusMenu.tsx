@@ -58,7 +58,13 @@ export function PlusMenu({ items }: Props): ReactElement {
         style={styles.plus}
         onPress={() => setOpen(true)}
       />
-      <Modal transparent visible={open} animationType="fade" onRequestClose={() => setOpen(false)}>
+      <Modal
+        aria-label={t('today.plus')}
+        transparent
+        visible={open}
+        animationType="fade"
+        onRequestClose={() => setOpen(false)}
+      >
         <BlurView intensity={40} tint="dark" style={styles.blur}>
           <Pressable
             role="button"

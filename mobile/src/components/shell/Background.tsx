@@ -1,11 +1,10 @@
 import { useReminders } from '../../hooks/challenges/useReminders';
 import { useHealthSync } from '../../hooks/progress/useHealthSync';
-import { useToday } from '../../hooks/progress/useToday';
 import { useSettledAttempts } from '../../hooks/rewards/useRedeem';
 
 /** What goes on behind every signed-in screen. */
 export function Background(): null {
-  useReminders(useToday().today);
+  useReminders();
   useSettledAttempts();
   useHealthSync();
   return null;

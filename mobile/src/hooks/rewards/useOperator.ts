@@ -21,6 +21,7 @@ const CATALOG: Route[] = [
 const CONTROLS: Route[] = [
   ...QUEUE,
   'GET /admin/members',
+  'GET /admin/bug-reports',
   'GET /me/standing',
   'GET /communities/:id',
   'GET /communities',

@@ -56,3 +56,9 @@ export function useWalletBadge(): number {
   }, [refetch]);
   return data?.unseenRequests ?? 0;
 }
+
+export function useHasUnusedCodes(): boolean {
+  return (
+    useWholeList('GET /redemptions').data?.some(({ codesSent, usedAt }) => codesSent > 0 && !usedAt) ?? false
+  );
+}

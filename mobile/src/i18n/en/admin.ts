@@ -1,6 +1,6 @@
 export const admin = {
   title: 'Admin queue',
-  sections: { requests: 'Requests', catalog: 'Catalog', control: 'Control' },
+  sections: { requests: 'Requests', catalog: 'Catalog', reports: 'Reports', control: 'Control' },
   queue: {
     views: {
       pending: 'Oldest first',
@@ -128,7 +128,8 @@ export const admin = {
     nonePaused: 'No account is paused',
     pauseAccount: 'Pause redemptions for {{name}}',
     stopCoins: "Stop this community's coins",
-    stopCoinsHelp: "To stop a community's coins, open it under Communities.",
+    hide: 'Hide this community',
+    stopCoinsHelp: "To stop a community's coins, or hide it, open it under Communities.",
     export: 'Export requests as CSV',
     trail: 'Audit trail',
     noTrail: 'Nothing has been done yet',
@@ -152,6 +153,10 @@ export const admin = {
       resumed: 'resumed redemptions',
       stoppedCoins: 'stopped the coins of',
       restartedCoins: 'restarted the coins of',
+      hid: 'hid',
+      unhid: 'stopped hiding',
+      confirmedReport: 'confirmed a bug report',
+      dismissedReport: 'dismissed a bug report',
       exported: 'exported the requests',
     },
   },

@@ -44,6 +44,7 @@ export const tabs = {
   Today: 'Today',
   Communities: 'Communities',
   Rewards: 'Rewards',
+  Coach: 'Coach',
   Profile: 'Profile',
 } as const;
 

@@ -6,9 +6,12 @@ import { challenges } from './challenges';
 import { choosing } from './choosing';
 import { common, kinds, outbox, sources, tabs } from './common';
 import { communities } from './communities';
+import { creator } from './creator';
 import { food } from './food';
 import { permissions } from './permissions';
 import { coins, rewards, wallet } from './rewards';
+import { reports, settings } from './settings';
+import { coach, leaderboard, live } from './social';
 import { today } from './today';
 
 // A placeholder must not share a name with an Intl option, such as `unit`: i18next hands them all to the formatter.
@@ -16,6 +19,12 @@ export const en = {
   accounts,
   admin,
   billing,
+  coach,
+  creator,
+  leaderboard,
+  live,
+  reports,
+  settings,
   food,
   pushUps,
   tracker,

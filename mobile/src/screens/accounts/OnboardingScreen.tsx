@@ -1,16 +1,14 @@
-import { KINDS, MAX_INTERESTS, type Kind } from '@fitness/domain/rules/kinds';
-import { toggled } from '@fitness/domain/rules/lists';
+import type { Kind } from '@fitness/domain/rules/kinds';
 import { profileInput } from '@fitness/domain/schemas/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { InterestChips } from '../../components/accounts/InterestChips';
 import { PermissionStep } from '../../components/permissions/PermissionStep';
 import { BoundField } from '../../components/ui/BoundField';
 import { Button } from '../../components/ui/Button';
-import { Chip } from '../../components/ui/Chip';
 import { Failure } from '../../components/ui/Failure';
-import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useSaveProfile } from '../../hooks/accounts/useProfile';
@@ -64,21 +62,7 @@ export function OnboardingScreen(): ReactElement {
         autoCorrect={false}
       />
       <Failure of={save} />
-      <Text variant="title">{t('accounts.interests', { count: interests.length, max: MAX_INTERESTS })}</Text>
-      <Row wrap>
-        {KINDS.map((kind) => {
-          const chosen = interests.includes(kind);
-          return (
-            <Chip
-              key={kind}
-              label={t(`kinds.${kind}`)}
-              chosen={chosen}
-              disabled={!chosen && interests.length === MAX_INTERESTS}
-              onPress={() => setInterests(toggled(interests, kind))}
-            />
-          );
-        })}
-      </Row>
+      <InterestChips interests={interests} onChange={setInterests} />
       <Button label={t('accounts.finish')} busy={save.isPending} onPress={() => submit()} />
     </Screen>
   );

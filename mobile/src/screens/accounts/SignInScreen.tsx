@@ -7,7 +7,7 @@ import { useForm } from 'react-hook-form';
 import { SampleNotice } from '../../components/shell/SampleNotice';
 import { BoundField } from '../../components/ui/BoundField';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
+import { Failure } from '../../components/ui/Failure';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useSignIn, type EntryMode } from '../../hooks/accounts/useSignIn';
@@ -52,13 +52,20 @@ export function SignInScreen({ route }: Props): ReactElement {
         autoComplete={mode === 'signIn' ? 'current-password' : 'new-password'}
         onSubmitEditing={() => submit()}
       />
-      {signIn.error && <Notice text={signIn.error.message} />}
+      <Failure of={signIn} />
       <Button label={t(`accounts.${mode}.submit`)} busy={signIn.isPending} onPress={() => submit()} />
       <Button
         look="plain"
         label={t(`accounts.${mode}.other`)}
         onPress={() => navigation.navigate(mode === 'signIn' ? 'SignUp' : 'SignIn', undefined, { pop: true })}
       />
+      {mode === 'signIn' && (
+        <Button
+          look="plain"
+          label={t('settings.password.forgot')}
+          onPress={() => navigation.navigate('Reset')}
+        />
+      )}
       <SampleNotice />
     </Screen>
   );

@@ -5,6 +5,8 @@ import { CommunityControls } from '../../components/admin/CommunityControls';
 import { CommunityCard } from '../../components/communities/CommunityCard';
 import { CommunityChallenges } from '../../components/communities/CommunityChallenges';
 import { MembershipButton } from '../../components/communities/MembershipButton';
+import { TopThree } from '../../components/communities/TopThree';
+import { SessionList } from '../../components/live/SessionList';
 import { SyncNotice } from '../../components/progress/SyncNotice';
 import { Unloaded } from '../../components/ui/Unloaded';
 import { useProfile } from '../../hooks/accounts/useProfile';
@@ -32,6 +34,8 @@ export function CommunityScreen({
         <MembershipButton community={community} addedTitles={added.map(({ challenge }) => challenge.title)} />
       </CommunityCard>
       {user?.role === 'admin' && <CommunityControls community={community} />}
+      <SessionList community={community} />
+      <TopThree communityId={id} />
     </CommunityChallenges>
   );
 }

@@ -13,7 +13,8 @@ import { loadTokens, saveTokens } from '../signIn';
 
 const http = axios.create({
   baseURL: SERVER_URL,
-  timeout: 15_000,
+  // Longer than the server waits for the coach's model.
+  timeout: 30_000,
   headers: { 'content-type': 'application/json' },
 });
 

@@ -1,0 +1,8 @@
+import { askCoach, listThread, readQuota } from '../services/coach/thread.ts';
+import type { Router } from './http/router.ts';
+
+export function coachRoutes(route: Router): void {
+  route.staged('POST /coach', (store, { body }) => askCoach(store, body));
+  route.read('GET /coach', (ctx, { query }) => listThread(ctx, query));
+  route.read('GET /coach/quota', readQuota);
+}

@@ -1,0 +1,7 @@
+import { issueResetCode } from '../services/accounts/passwords.ts';
+import { withData } from './withData.ts';
+
+export async function adminResetPassword(email: string): Promise<void> {
+  const code = await withData((runtime) => runtime.write((ctx) => issueResetCode(ctx, email)));
+  console.log(`The reset code for ${email} works once, within 24 hours:\n${code}`);
+}

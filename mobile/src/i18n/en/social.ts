@@ -1,0 +1,48 @@
+export const leaderboard = {
+  title: 'Leaderboard',
+  periods: { week: 'This week', month: 'This month', all: 'All time' },
+  empty: 'Nobody has XP here yet',
+  emptyHelp: 'Complete one of its challenges to take first place.',
+  you: 'You',
+  unranked: 'You have no XP here in this period.',
+} as const;
+
+export const coach = {
+  empty: 'Ask about your goals, streak or meals',
+  emptyHelp: 'The coach sees your last 7 days. It is not a doctor.',
+  standIn: 'This server has no model, so a stand-in answers with a fixed reply.',
+  earlier: 'Earlier messages',
+  message: 'Message',
+  send: 'Send',
+  left: '{{count}} of {{limit}} messages left today',
+  unavailable: 'Coach is unavailable, try again',
+  limit: "You have used today's {{limit}} messages",
+  limitHelp: 'There are more after midnight.',
+  upgradeHelp: 'There are more after midnight, or at once with a higher plan.',
+  upgrade: 'Upgrade',
+} as const;
+
+export const live = {
+  title: 'Live session',
+  upcoming: 'Live sessions (beta)',
+  kinds: { coach: 'Coaching', workout: 'Workout', qa: 'Q&A' },
+  join: 'Join',
+  joinNamed: 'Join {{title}}',
+  views: { chat: 'Chat', questions: 'Questions' },
+  present_one: '{{count, number}} person here',
+  present_other: '{{count, number}} people here',
+  host: '{{name}} (host)',
+  quiet: 'Nothing here yet',
+  question: 'Your question',
+  votes_one: '{{count}} vote',
+  votes_other: '{{count}} votes',
+  upvote: 'Upvote',
+  answer: 'Answer',
+  answerLabel: 'Your answer',
+  timer: 'Start a timer',
+  schedule: 'Schedule a session',
+  fields: { title: 'Title', date: 'Date (YYYY-MM-DD)', time: 'Time, such as 18:30' },
+  cancel: 'Cancel session',
+  end: 'End session',
+  closeTitle: 'Close {{title}} for everyone?',
+} as const;

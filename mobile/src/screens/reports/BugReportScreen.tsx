@@ -1,0 +1,52 @@
+import { reportInput } from '@fitness/domain/schemas/reports';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Blank } from '../../components/ui/Blank';
+import { BoundField } from '../../components/ui/BoundField';
+import { Button } from '../../components/ui/Button';
+import { Failure } from '../../components/ui/Failure';
+import { SaveDock } from '../../components/ui/SaveDock';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { describeDevice, useSendReport } from '../../hooks/reports/useReports';
+import { usePictureUpload } from '../../hooks/usePictureUpload';
+import { t } from '../../i18n';
+
+export function BugReportScreen(): ReactElement {
+  const navigation = useNavigation();
+  const report = useSendReport();
+  const [screenshot, setScreenshot] = useState<Uint8Array>();
+  const picture = usePictureUpload(setScreenshot);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(reportInput),
+    defaultValues: { text: '' },
+  });
+  const submit = handleSubmit(({ text }) => report.mutate({ text, screenshot }));
+
+  if (report.isSuccess) {
+    return (
+      <Blank icon="heart-outline" title={t('reports.thanks')}>
+        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+      </Blank>
+    );
+  }
+  return (
+    <>
+      <Screen>
+        <Text variant="note">{t('reports.lead')}</Text>
+        <BoundField multiline control={control} name="text" label={t('reports.text')} />
+        <Button
+          look="soft"
+          label={t(screenshot ? 'reports.detach' : 'reports.attach')}
+          onPress={() => (screenshot ? setScreenshot(undefined) : picture.mutate())}
+        />
+        <Failure of={picture} />
+        <Text variant="note">{t('reports.device', { device: describeDevice() })}</Text>
+      </Screen>
+      <SaveDock status={report} form={formState} label={t('reports.send')} onSave={() => submit()} />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  applyRoomEvent,
+  CLOSE_CODES,
+  EMPTY_ROOM,
+  type Room,
+  type ServerMessage,
+} from '@fitness/domain/rules/liveRoom';
+import type { ClientMessage } from '@fitness/domain/schemas/live';
+
+import { SERVER_URL } from '../config/server';
+import { signInStore } from '../stores/signInStore';
+import { backoffMs } from './backoff';
+import { send } from './http/client';
+import { announce } from './toasts';
+
+export interface LiveView {
+  room: Room;
+  /** Add it to this device's time to get the server's. */
+  clockOffset: number;
+  status: 'connecting' | 'open' | 'offline' | 'refused';
+  /** Why the server refused the connection. */
+  reason?: string;
+}
+
+export interface LiveConnection {
+  /** False where the connection is down. */
+  send(message: ClientMessage): boolean;
+  close(): void;
+}
+
+export const CONNECTING: LiveView = { room: EMPTY_ROOM, clockOffset: 0, status: 'connecting' };
+
+const LONGEST_RETRY_MS = 15_000;
+
+/** Stays in a room, reconnecting with backoff. Each connection starts with the room's current state. */
+export function connectLive(channel: string, onChange: (view: LiveView) => void): LiveConnection {
+  let view = CONNECTING;
+  let socket: WebSocket;
+  let failures = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let closed = false;
+  const update = (change: Partial<LiveView>): void => onChange((view = { ...view, ...change }));
+
+  function receive(message: ServerMessage): void {
+    if (message.type === 'refusal') return announce('error', message.detail);
+    if (message.type !== 'state') return update({ room: applyRoomEvent(view.room, message) });
+    failures = 0;
+    update({ room: message.room, clockOffset: message.now - Date.now(), status: 'open' });
+  }
+
+  function open(): void {
+    if (closed) return;
+    socket = new WebSocket(
+      `${(SERVER_URL || location.origin).replace(/^http/, 'ws')}/live/${encodeURIComponent(channel)}`,
+    );
+    socket.onopen = () =>
+      socket.send(JSON.stringify({ type: 'join', token: signInStore.getState().tokens?.accessToken }));
+    socket.onmessage = ({ data }) => receive(JSON.parse(String(data)) as ServerMessage);
+    socket.onclose = ({ code, reason }) => {
+      if (closed) return;
+      if (code === CLOSE_CODES.refused) return update({ status: 'refused', reason });
+      update({ status: 'offline' });
+      // Any request renews an expired access token.
+      const renewed = code === CLOSE_CODES.signedOut ? [send('GET /me')] : [];
+      retry = setTimeout(
+        () => void Promise.allSettled(renewed).then(open),
+        backoffMs(failures++, LONGEST_RETRY_MS),
+      );
+    };
+  }
+
+  open();
+  return {
+    send(message) {
+      if (view.status === 'open') socket.send(JSON.stringify(message));
+      return view.status === 'open';
+    },
+    close() {
+      closed = true;
+      clearTimeout(retry);
+      socket.close();
+    },
+  };
+}
