@@ -1,7 +1,3 @@
-import { dayOf, instantAt, shiftDay } from '@fitness/domain/rules/days';
-
-import { Member } from '../backend/test/support/caller.ts';
-import type { World } from '../backend/test/support/world.ts';
 import {
   button,
   confirm,
@@ -15,6 +11,10 @@ import {
   tick,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import { Member } from '../backend/test/support/caller.ts';
+import type { World } from '../backend/test/support/world.ts';
+
+import { dayOf, instantAt, shiftDay } from '@fitness/domain/rules/days';
 
 const FORTNIGHT = [25, 8, 30, 22, 0, 28, 24, 12, 26, 30, 9, 22, 15, 27];
 const todayTitles = async (member: Member) =>

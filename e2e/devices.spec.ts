@@ -1,8 +1,5 @@
-import type { Page } from '@fitness/domain/schemas/fields';
 import sharp from 'sharp';
 
-import { mockModel } from '../backend/test/support/model.ts';
-import { repsOf } from '../backend/test/support/poses.ts';
 import { barcodeScene, cameraBrowser } from './support/camera.ts';
 import {
   button,
@@ -17,6 +14,10 @@ import {
   text,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import { mockModel } from '../backend/test/support/model.ts';
+import { repsOf } from '../backend/test/support/poses.ts';
+
+import type { Page } from '@fitness/domain/schemas/fields';
 
 const METRES_A_DEGREE = 111_195;
 

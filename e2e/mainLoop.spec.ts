@@ -1,6 +1,6 @@
-import { PASSWORD } from '../backend/test/support/world.ts';
 import { button, expect, field, logPages, openTab, sees, signIn, test, text } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import { PASSWORD } from '../backend/test/support/world.ts';
 
 test('a new account joins, completes, earns, redeems and sees its code', async ({
   page,

@@ -17,7 +17,6 @@ import { inspect } from './support/inspect.ts';
 import { shiftDay } from '@fitness/domain/rules/days';
 import type { Page } from '@fitness/domain/schemas/fields';
 
-
 async function openReward(page: Page, name: string) {
   await openTab(page, 'Rewards');
   await button(page, new RegExp(name)).click();

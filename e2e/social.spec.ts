@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 
-import { issueResetCode } from '../backend/src/services/accounts/passwords.ts';
 import {
   button,
   choice,
@@ -15,6 +14,7 @@ import {
   test,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import { issueResetCode } from '../backend/src/services/accounts/passwords.ts';
 
 const picture = () =>
   sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } })

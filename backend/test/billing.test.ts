@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { runChores } from '../src/services/chores.ts';
 import { testWorld } from './support/testWorld.ts';
+import { runChores } from '../src/services/chores.ts';
 
 const env = { BILLING: 'local' };
 

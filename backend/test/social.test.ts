@@ -4,11 +4,11 @@ import type { Period } from '@fitness/domain/rules/leaderboard';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { issueResetCode } from '../src/services/accounts/passwords.ts';
 import { Member } from './support/caller.ts';
 import { mockModel } from './support/model.ts';
 import { testWorld } from './support/testWorld.ts';
 import { PASSWORD } from './support/world.ts';
+import { issueResetCode } from '../src/services/accounts/passwords.ts';
 
 test('a tie goes to whoever got there first, and the own row has its true rank beyond the page', async () => {
   const world = await testWorld();

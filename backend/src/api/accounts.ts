@@ -1,9 +1,9 @@
+import type { Router } from './http/router.ts';
 import { deleteAccount } from '../services/accounts/deletion.ts';
 import { changePassword, resetPassword } from '../services/accounts/passwords.ts';
 import { readProfile, setAvatar, updateProfile } from '../services/accounts/profile.ts';
 import { signIn, signUp } from '../services/accounts/signIn.ts';
 import { rotateTokens, signOut } from '../services/accounts/tokens.ts';
-import type { Router } from './http/router.ts';
 
 export function accountRoutes(route: Router): void {
   route.staged('POST /auth/sign-up', (store, { body }) => signUp(store, body));

@@ -1,6 +1,6 @@
+import type { Router } from './http/router.ts';
 import { recordEntitlement } from '../services/billing/purchasing.ts';
 import { listSubscriptions, stopRenewing } from '../services/billing/subscriptions.ts';
-import type { Router } from './http/router.ts';
 
 export function billingRoutes(route: Router): void {
   route.write('POST /billing/entitlements', (ctx, { body }) => recordEntitlement(ctx, body));

@@ -1,9 +1,9 @@
+import type { Router } from './http/router.ts';
 import { readChallenge } from '../services/challenges/describe.ts';
 import { createChallenge, editChallenge, endChallenge } from '../services/challenges/editing.ts';
 import { listChallenges } from '../services/challenges/listing.ts';
 import { finishRateOf } from '../services/challenges/review.ts';
 import { dismissSuggestion, listSuggestions } from '../services/challenges/suggesting.ts';
-import type { Router } from './http/router.ts';
 
 export function challengeRoutes(route: Router): void {
   route.read('GET /challenges', (ctx, { query }) => listChallenges(ctx, query));

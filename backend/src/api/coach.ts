@@ -1,5 +1,5 @@
-import { askCoach, listThread, readQuota } from '../services/coach/thread.ts';
 import type { Router } from './http/router.ts';
+import { askCoach, listThread, readQuota } from '../services/coach/thread.ts';
 
 export function coachRoutes(route: Router): void {
   route.staged('POST /coach', (store, { body }) => askCoach(store, body));

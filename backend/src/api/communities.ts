@@ -1,8 +1,8 @@
+import type { Router } from './http/router.ts';
 import { listCommunities, listJoined, listOwn, readCommunity } from '../services/communities/directory.ts';
 import { createCommunity, editCommunity, setCover } from '../services/communities/editing.ts';
 import { readCommunityFigures } from '../services/communities/figures.ts';
 import { joinCommunity, leaveCommunity } from '../services/communities/membership.ts';
-import type { Router } from './http/router.ts';
 
 export function communityRoutes(route: Router): void {
   route.read('GET /communities', (ctx, { query }) => listCommunities(ctx, query));

@@ -1,7 +1,7 @@
+import type { Router } from './http/router.ts';
 import { changeFood, logFood } from '../services/food/entries.ts';
 import { estimateFoods } from '../services/food/estimates.ts';
 import { findProduct, saveProduct } from '../services/food/products.ts';
-import type { Router } from './http/router.ts';
 
 export function foodRoutes(route: Router): void {
   route.write('POST /food', (ctx, { body }) => logFood(ctx, body));

@@ -1,5 +1,5 @@
-import { closeSession, listSessions, readSession, scheduleSession } from '../services/live/sessions.ts';
 import type { Router } from './http/router.ts';
+import { closeSession, listSessions, readSession, scheduleSession } from '../services/live/sessions.ts';
 
 export function liveRoutes(route: Router): void {
   route.read('GET /communities/:id/sessions', (ctx, { params, query }) =>

@@ -1,7 +1,7 @@
+import type { Router } from './http/router.ts';
 import { orderPicks, planPick, swapPick } from '../services/challenges/arranging.ts';
 import { addPick, removePick } from '../services/challenges/picks.ts';
 import { reviewPicks } from '../services/challenges/review.ts';
-import type { Router } from './http/router.ts';
 
 export function pickRoutes(route: Router): void {
   route.read('GET /me/challenges/review', reviewPicks);

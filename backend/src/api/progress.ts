@@ -1,10 +1,10 @@
+import type { Router } from './http/router.ts';
 import { localMember } from '../services/accounts/users.ts';
 import { readHabits } from '../services/progress/habits.ts';
 import { readHistory } from '../services/progress/history.ts';
 import { readLeaderboard } from '../services/progress/leaderboard.ts';
 import { logProgress, undoLog } from '../services/progress/logging.ts';
 import { readToday } from '../services/progress/today.ts';
-import type { Router } from './http/router.ts';
 
 export function progressRoutes(route: Router): void {
   route.read('GET /today', readToday);

@@ -1,3 +1,4 @@
+import type { Router } from './http/router.ts';
 import {
   attachScreenshot,
   decideReport,
@@ -5,7 +6,6 @@ import {
   listNewReports,
   readScreenshot,
 } from '../services/reports/reports.ts';
-import type { Router } from './http/router.ts';
 
 export function reportRoutes(route: Router): void {
   route.write('POST /bug-reports', (ctx, { body }) => fileReport(ctx, body));

@@ -1,5 +1,5 @@
-import { issueResetCode } from '../services/accounts/passwords.ts';
 import { withData } from './withData.ts';
+import { issueResetCode } from '../services/accounts/passwords.ts';
 
 export async function adminResetPassword(email: string): Promise<void> {
   const code = await withData((runtime) => runtime.write((ctx) => issueResetCode(ctx, email)));

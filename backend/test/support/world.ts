@@ -5,6 +5,8 @@ import { KIND_RULES, type Kind } from '@fitness/domain/rules/kinds';
 import type { Sent } from '@fitness/domain/schemas/api';
 import type { Reward } from '@fitness/domain/schemas/rewards';
 
+import { Member, Visitor } from './caller.ts';
+import { TestClock } from './clock.ts';
 import { buildApp, type AppOptions } from '../../src/api/app.ts';
 import { hashPassword } from '../../src/core/passwords.ts';
 import { readSettings } from '../../src/core/settings.ts';
@@ -15,8 +17,6 @@ import { audit } from '../../src/services/audit/audit.ts';
 import { moveCoins } from '../../src/services/coins/ledger.ts';
 import { loadReward } from '../../src/services/rewards/catalog.ts';
 import { openRuntime } from '../../src/services/runtime.ts';
-import { Member, Visitor } from './caller.ts';
-import { TestClock } from './clock.ts';
 
 export const PASSWORD = 'correct horse battery';
 const passwordHash = hashPassword(PASSWORD);

@@ -1,9 +1,9 @@
-import type { Query } from '../schemas/api.ts';
-import type { Challenge } from '../schemas/challenges.ts';
 import { phaseOf } from './dayPlan.ts';
 import { KIND_RULES, type Kind } from './kinds.ts';
 import { byBestFit, type Chooser } from './ranking.ts';
 import { matchesSearch, wordsOf } from './search.ts';
+import type { Query } from '../schemas/api.ts';
+import type { Challenge } from '../schemas/challenges.ts';
 
 export const CHALLENGE_ORDERS = ['fit', 'popular', 'newest', 'ending'] as const;
 export type ChallengeOrder = (typeof CHALLENGE_ORDERS)[number];

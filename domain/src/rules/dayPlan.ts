@@ -1,9 +1,9 @@
-import type { Challenge } from '../schemas/challenges.ts';
-import type { Habits, Today, TodayItem } from '../schemas/progress.ts';
 import { coinsUnderCap, termsOn } from './completion.ts';
 import { daysBetween, shiftDay, weekdayOf, type Day } from './days.ts';
 import { fitOf } from './fit.ts';
 import { trackOf } from './kinds.ts';
+import type { Challenge } from '../schemas/challenges.ts';
+import type { Habits, Today, TodayItem } from '../schemas/progress.ts';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const COMFORTABLE_TRACKS = 6;

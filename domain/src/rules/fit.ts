@@ -1,8 +1,8 @@
-import type { Challenge } from '../schemas/challenges.ts';
-import type { Habits } from '../schemas/progress.ts';
 import { meetsGoal } from './completion.ts';
 import { trackOf } from './kinds.ts';
 import { EMPTY_TALLY, valueOf } from './tally.ts';
+import type { Challenge } from '../schemas/challenges.ts';
+import type { Habits } from '../schemas/progress.ts';
 
 export const FIT_DAYS = 14;
 const MIN_RECORDED_DAYS = 5;

@@ -1,5 +1,5 @@
-import type { LiveSession } from '../schemas/live.ts';
 import { HOUR_MS, MINUTE_MS } from './days.ts';
+import type { LiveSession } from '../schemas/live.ts';
 
 export const SESSION_KINDS = ['coach', 'workout', 'qa'] as const;
 export const SESSION_STATUSES = ['scheduled', 'live', 'ended', 'cancelled'] as const;

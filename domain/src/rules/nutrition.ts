@@ -1,5 +1,5 @@
-import type { FoodLine, Product } from '../schemas/food.ts';
 import type { Day } from './days.ts';
+import type { FoodLine, Product } from '../schemas/food.ts';
 
 export const NUTRIENTS = ['kcal', 'proteinG', 'carbsG', 'fatG'] as const;
 export type Nutrients = Record<(typeof NUTRIENTS)[number], number>;

@@ -1,6 +1,6 @@
+import { WEEKDAYS } from './dayPlan.ts';
 import type { Challenge } from '../schemas/challenges.ts';
 import type { TodayItem } from '../schemas/progress.ts';
-import { WEEKDAYS } from './dayPlan.ts';
 
 export type Plan = Pick<TodayItem, 'position' | 'weekdays' | 'reminder'>;
 

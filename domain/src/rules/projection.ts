@@ -1,5 +1,3 @@
-import type { FoodLine } from '../schemas/food.ts';
-import type { Log, Today, TodayItem } from '../schemas/progress.ts';
 import { isRunning, meetsGoal, termsOn } from './completion.ts';
 import { addedItems } from './dayPlan.ts';
 import { dayOf, type Day, type Instant } from './days.ts';
@@ -7,6 +5,8 @@ import { trackOf } from './kinds.ts';
 import { applyToFoods, type FoodChange } from './nutrition.ts';
 import { applyToPicks, UNTOUCHED, type PickListChange } from './pickList.ts';
 import { addToTally, EMPTY_TALLY, removeFromTally, tallyOf, valueOf } from './tally.ts';
+import type { FoodLine } from '../schemas/food.ts';
+import type { Log, Today, TodayItem } from '../schemas/progress.ts';
 
 /** A write that the phone has stored, and the server may or may not have seen. */
 export type PendingChange =

@@ -1,9 +1,9 @@
-import type { Challenge } from '../schemas/challenges.ts';
-import type { Habits } from '../schemas/progress.ts';
 import type { Day } from './days.ts';
 import { fitOf, type Fit, type Goal } from './fit.ts';
 import { trackOf, type Kind } from './kinds.ts';
 import { effortOf } from './tally.ts';
+import type { Challenge } from '../schemas/challenges.ts';
+import type { Habits } from '../schemas/progress.ts';
 
 /** What ranking may know of a challenge. Its coins are left out, so that they can't sway it. */
 export type Candidate = Goal &

@@ -31,7 +31,12 @@ export interface MeasuredRoute {
 }
 
 /** Adds one fix in place, so that a long recording costs no more for each fix than a short one. */
-export function extendRoute(route: MeasuredRoute, type: GpsType, point: RoutePoint, pauses: readonly Pause[]): void {
+export function extendRoute(
+  route: MeasuredRoute,
+  type: GpsType,
+  point: RoutePoint,
+  pauses: readonly Pause[],
+): void {
   const previous = route.lastFix;
   if (previous && point[2] <= previous[2]) return;
   if (pauses.some(([from, to]) => from < point[2] && point[2] < to)) return;
@@ -52,7 +57,11 @@ export function extendRoute(route: MeasuredRoute, type: GpsType, point: RoutePoi
 }
 
 /** `points` is in time order; one that repeats an earlier time is passed over. */
-export function measureRoute(type: GpsType, points: readonly RoutePoint[], pauses: readonly Pause[]): MeasuredRoute {
+export function measureRoute(
+  type: GpsType,
+  points: readonly RoutePoint[],
+  pauses: readonly Pause[],
+): MeasuredRoute {
   const route: MeasuredRoute = { distanceM: 0, lines: [] };
   for (const point of points) extendRoute(route, type, point, pauses);
   return route;
@@ -68,7 +77,9 @@ export interface Fix {
 /** Undefined for a fix that is too vague to use, or doesn't say how vague it is. */
 export function toRoutePoint({ lat, lng, t, accuracy }: Fix): RoutePoint | undefined {
   const rounded = (degrees: number): number => Math.round(degrees * 1e6) / 1e6;
-  return accuracy !== null && accuracy <= MAX_INACCURACY_M ? [rounded(lat), rounded(lng), Math.round(t)] : undefined;
+  return accuracy !== null && accuracy <= MAX_INACCURACY_M
+    ? [rounded(lat), rounded(lng), Math.round(t)]
+    : undefined;
 }
 
 /** The time between two epoch instants that no pause covers. */

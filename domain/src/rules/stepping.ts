@@ -1,9 +1,9 @@
-import type { Habits } from '../schemas/progress.ts';
 import { meetsGoal } from './completion.ts';
 import { weekdayOf } from './days.ts';
 import { valuesFor, type Goal } from './fit.ts';
 import { trackOf } from './kinds.ts';
 import { effortOf } from './tally.ts';
+import type { Habits } from '../schemas/progress.ts';
 
 export const RUN_DAYS = 7;
 const EASY_MARGIN = 1.1;

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
-import { comparisonKey } from '../rules/names.ts';
-import { TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clockTime, countryInput, day, id, idInput, instant, line, timeZoneInput } from './fields.ts';
 import { pictureUpload } from './pictures.ts';
+import { KINDS, MAX_INTERESTS } from '../rules/kinds.ts';
+import { comparisonKey } from '../rules/names.ts';
+import { TIERS } from '../rules/prices.ts';
 
 export const ROLES = ['member', 'creator', 'admin'] as const;
 export type Role = (typeof ROLES)[number];

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { Endpoints } from './endpoint.ts';
+import { clientId, id, instant, instantInput } from './fields.ts';
 import { DAY_MS } from '../rules/days.ts';
 import { KIND_RULES } from '../rules/kinds.ts';
 import { GPS_TYPES, MAX_PAUSES } from '../rules/route.ts';
-import type { Endpoints } from './endpoint.ts';
-import { clientId, id, instant, instantInput } from './fields.ts';
 
 export const ACTIVITY_TYPES = [...GPS_TYPES, 'workout', 'pushups'] as const;
 export const ACTIVITY_SOURCES = ['gps', 'health', 'camera'] as const;

@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import { CHALLENGE_ORDERS } from '../rules/browsing.ts';
-import { KIND_RULES, KINDS, MEALS, SOURCES, unitFitsKind } from '../rules/kinds.ts';
-import { PRICE_TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
 import {
   clientId,
@@ -16,6 +13,9 @@ import {
   pageQuery,
   searchText,
 } from './fields.ts';
+import { CHALLENGE_ORDERS } from '../rules/browsing.ts';
+import { KIND_RULES, KINDS, MEALS, SOURCES, unitFitsKind } from '../rules/kinds.ts';
+import { PRICE_TIERS } from '../rules/prices.ts';
 
 export const challengeFields = z.object({
   title: line(3, 60),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { KINDS } from '../rules/kinds.ts';
-import { PRICE_TIERS } from '../rules/prices.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, instant, line, pageOf, pageQuery, paragraph, searchText } from './fields.ts';
 import { pictureUpload } from './pictures.ts';
+import { KINDS } from '../rules/kinds.ts';
+import { PRICE_TIERS } from '../rules/prices.ts';
 
 export const MEMBERSHIP_STATUSES = ['active', 'lapsed', 'left'] as const;
 export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];

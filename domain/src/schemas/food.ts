@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { MEALS } from '../rules/kinds.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, instantInput, line } from './fields.ts';
 import { pictureUpload } from './pictures.ts';
+import { MEALS } from '../rules/kinds.ts';
 
 export const FOOD_METHODS = ['photo', 'barcode', 'manual'] as const;
 

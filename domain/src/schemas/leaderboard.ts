@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { PERIODS } from '../rules/leaderboard.ts';
 import type { Endpoints } from './endpoint.ts';
 import { id, idInput, pageOf, pageQuery } from './fields.ts';
+import { PERIODS } from '../rules/leaderboard.ts';
 
 const standingRow = z.object({
   userId: id,

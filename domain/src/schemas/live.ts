@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_LIVE_TEXT, SESSION_KINDS, SESSION_STATUSES } from '../rules/liveRoom.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, id, idInput, instant, instantInput, line, pageOf, pageQuery } from './fields.ts';
+import { MAX_LIVE_TEXT, SESSION_KINDS, SESSION_STATUSES } from '../rules/liveRoom.ts';
 
 export const sessionInput = z.object({
   title: line(3, 60),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kinds.ts';
 import { challenge } from './challenges.ts';
 import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, idInput, instant, instantInput } from './fields.ts';
 import { foodLine } from './food.ts';
+import { KIND_RULES, KINDS, MEALS, SOURCES, takesManualLogs } from '../rules/kinds.ts';
 
 export const HISTORY_DAYS = 30;
 

@@ -14,8 +14,8 @@ import {
 import { useSyncExternalStore } from 'react';
 
 import { refresh, WHOLE_LIST } from '../services/account';
-import { sendAs } from '../services/http/client';
 import { useAccount } from './accounts/useAccount';
+import { sendAs } from '../services/http/client';
 
 export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
 export type Action<R extends Route> = UseMutationResult<Answer<R>, Error, Sent<R>>;

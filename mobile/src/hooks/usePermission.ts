@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useAccount } from './accounts/useAccount';
 import type { PermissionName, PermissionState } from '../services/device/contracts';
 import { permissionOf } from '../services/device/permissions';
-import { useAccount } from './accounts/useAccount';
 
 /** Read again whenever the app comes back, as it does from the system's settings. */
 export function usePermission(name: PermissionName): {

@@ -6,12 +6,12 @@ import { useState, type ReactElement } from 'react';
 
 import { IconButton } from '../components/ui/IconButton';
 import { t } from '../i18n';
-import { colors } from '../theme/tokens';
 import { screenNamed } from './loadScreen';
 import { linking, PAGE_NAMES, PAGES, type RootRoutes } from './routes';
 import { framed } from './ScreenFrame';
 import { Tabs } from './Tabs';
 import { titleBar } from './titleBar';
+import { colors } from '../theme/tokens';
 
 type Props = { user: User | null };
 

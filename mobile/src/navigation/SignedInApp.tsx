@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { RootStack } from './RootStack';
 import { Celebrations } from '../components/progress/Celebrations';
 import { Background } from '../components/shell/Background';
 import { Screen } from '../components/ui/Screen';
 import { Unloaded } from '../components/ui/Unloaded';
 import { useProfile } from '../hooks/accounts/useProfile';
-import { RootStack } from './RootStack';
 
 export function SignedInApp(): ReactElement {
   const profile = useProfile();

@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { useWalletBadge } from '../hooks/rewards/useRewards';
 import { t } from '../i18n';
-import { TodayScreen } from '../screens/progress/TodayScreen';
-import { colors, space } from '../theme/tokens';
 import { screenNamed } from './loadScreen';
 import type { TabRoutes } from './routes';
 import { framed } from './ScreenFrame';
 import { titleBar } from './titleBar';
+import { TodayScreen } from '../screens/progress/TodayScreen';
+import { colors, space } from '../theme/tokens';
 
 type Props = { first: keyof TabRoutes };
 

@@ -6,8 +6,8 @@ import { onlineManager, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { t } from '../i18n';
-import { signInStore } from '../stores/signInStore';
 import { localBilling, type Billing } from './billing';
+import { signInStore } from '../stores/signInStore';
 import { host } from './device/host';
 import { isRefusal, RequestFailure } from './failure';
 import { sendAs } from './http/client';

@@ -7,9 +7,9 @@ import {
 } from '@fitness/domain/rules/liveRoom';
 import type { ClientMessage } from '@fitness/domain/schemas/live';
 
+import { backoffMs } from './backoff';
 import { SERVER_URL } from '../config/server';
 import { signInStore } from '../stores/signInStore';
-import { backoffMs } from './backoff';
 import { send } from './http/client';
 import { announce } from './toasts';
 

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { requirePassword } from './passwords.ts';
 import { tokens, users } from '../../models/accounts.ts';
 import { activities } from '../../models/activities.ts';
 import { subscriptions } from '../../models/billing.ts';
@@ -18,7 +19,6 @@ import { leaveCommunity } from '../communities/membership.ts';
 import type { MemberContext, Store } from '../context.ts';
 import { deletePicture } from '../pictures/pictures.ts';
 import { cancelRequest } from '../rewards/ending.ts';
-import { requirePassword } from './passwords.ts';
 
 const PERSONAL_TABLES = [
   tokens,

@@ -6,6 +6,7 @@ import type { User } from '@fitness/domain/schemas/accounts';
 import type { Body } from '@fitness/domain/schemas/api';
 import { and, eq, ne } from 'drizzle-orm';
 
+import { loadUser } from './users.ts';
 import { clash, Problem } from '../../core/errors.ts';
 import { cleanImage } from '../../core/images.ts';
 import { users, type UserRow } from '../../models/accounts.ts';
@@ -14,7 +15,6 @@ import { pullPicksBackTo } from '../challenges/pickHistory.ts';
 import type { MemberContext, Store } from '../context.ts';
 import { savePicture } from '../pictures/pictures.ts';
 import { loadReward } from '../rewards/catalog.ts';
-import { loadUser } from './users.ts';
 
 const ZONE_LOCK_MS = DAY_MS;
 

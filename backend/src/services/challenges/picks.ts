@@ -15,6 +15,7 @@ import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Grant } from '@fitness/domain/schemas/progress';
 import { and, count, eq, gte, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 
+import { readChallenge } from './describe.ts';
 import { Problem } from '../../core/errors.ts';
 import { challenges } from '../../models/challenges.ts';
 import { pickChanges, picks, type PickRow } from '../../models/picks.ts';
@@ -23,7 +24,6 @@ import { localMember, type LocalMember } from '../accounts/users.ts';
 import { findMembership, requireMembership } from '../communities/standing.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { settleTrack } from '../progress/settle.ts';
-import { readChallenge } from './describe.ts';
 
 export function findPick({ db, userId }: MemberContext, challengeId: string): PickRow | undefined {
   return db

@@ -8,16 +8,16 @@ import type { Advice } from '@fitness/domain/schemas/picks';
 import type { Habits, TodayItem } from '@fitness/domain/schemas/progress';
 import { sql, type SQL } from 'drizzle-orm';
 
+import { describeChallenge } from './describe.ts';
+import { findPick } from './picks.ts';
+import { searchChallenges } from './search.ts';
+import { withoutDismissed } from './suggesting.ts';
 import { found } from '../../core/errors.ts';
 import { localMember } from '../accounts/users.ts';
 import { findMembership, statusAt } from '../communities/standing.ts';
 import type { MemberContext } from '../context.ts';
 import { readHabits } from '../progress/habits.ts';
 import { readToday } from '../progress/today.ts';
-import { describeChallenge } from './describe.ts';
-import { findPick } from './picks.ts';
-import { searchChallenges } from './search.ts';
-import { withoutDismissed } from './suggesting.ts';
 
 const SAMPLED_PEOPLE = 200;
 const FEWEST_PEOPLE = 3;

@@ -10,10 +10,10 @@ import { memberships } from '../../models/communities.ts';
 import { dismissals } from '../../models/picks.ts';
 import { loadUser } from '../accounts/users.ts';
 import type { MemberContext } from '../context.ts';
-import { readHabits } from '../progress/habits.ts';
-import { readToday } from '../progress/today.ts';
 import { describeChallenge, readChallenge } from './describe.ts';
 import { searchChallenges, type Scope, type SearchRow } from './search.ts';
+import { readHabits } from '../progress/habits.ts';
+import { readToday } from '../progress/today.ts';
 
 const SUGGESTIONS = 10;
 const OWN_CANDIDATES = 200;

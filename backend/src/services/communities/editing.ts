@@ -2,6 +2,9 @@ import type { Body } from '@fitness/domain/schemas/api';
 import type { Community } from '@fitness/domain/schemas/communities';
 import { and, eq } from 'drizzle-orm';
 
+import { readCommunity } from './directory.ts';
+import { admit } from './membership.ts';
+import { loadOwnCommunity } from './ownership.ts';
 import { newId } from '../../core/ids.ts';
 import { cleanImage } from '../../core/images.ts';
 import { isRepeat, requestHashOf } from '../../core/repeats.ts';
@@ -10,9 +13,6 @@ import { communities } from '../../models/communities.ts';
 import { reindexChallenges } from '../challenges/search.ts';
 import type { MemberContext, Store } from '../context.ts';
 import { PICTURE_SIDE, savePicture } from '../pictures/pictures.ts';
-import { readCommunity } from './directory.ts';
-import { admit } from './membership.ts';
-import { loadOwnCommunity } from './ownership.ts';
 
 /** Returns the community's id. Its creator is its first member. */
 export function createCommunity(ctx: MemberContext, request: Body<'POST /communities'>): string {

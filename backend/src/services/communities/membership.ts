@@ -2,6 +2,8 @@ import type { Instant } from '@fitness/domain/rules/days';
 import type { MembershipStatus } from '@fitness/domain/schemas/communities';
 import { and, eq, lte, sql } from 'drizzle-orm';
 
+import { loadCommunity } from './ownership.ts';
+import { findMembership, lapsesOf, statusAt } from './standing.ts';
 import { found, Problem } from '../../core/errors.ts';
 import { communities, memberships, type CommunityRow, type MembershipRow } from '../../models/communities.ts';
 import { localMember } from '../accounts/users.ts';
@@ -9,8 +11,6 @@ import { stopRenewing } from '../billing/subscriptions.ts';
 import { picksIn, removePick } from '../challenges/picks.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { settleTrack } from '../progress/settle.ts';
-import { loadCommunity } from './ownership.ts';
-import { findMembership, lapsesOf, statusAt } from './standing.ts';
 
 /** `memberCount` follows the stored status `active`. */
 function setStatus(

@@ -2,6 +2,7 @@ import { isRunning, termsOn } from '@fitness/domain/rules/completion';
 import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
+import { describeProgress } from './history.ts';
 import { param, prepared } from '../../db/prepared.ts';
 import { challenges } from '../../models/challenges.ts';
 import { communities, memberships } from '../../models/communities.ts';
@@ -12,7 +13,6 @@ import { challengeColumns, describeChallenge } from '../challenges/describe.ts';
 import { statusAt } from '../communities/standing.ts';
 import type { MemberContext } from '../context.ts';
 import { foodsOn } from '../food/entries.ts';
-import { describeProgress } from './history.ts';
 
 const LATEST_LOGS = 30;
 

@@ -4,6 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { Avatar } from './Avatar';
+import { InterestChips } from './InterestChips';
 import { useAvatarUpload, useEditProfile } from '../../hooks/accounts/useProfile';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { t } from '../../i18n';
@@ -14,8 +16,6 @@ import { Row } from '../ui/Row';
 import { SaveDock } from '../ui/SaveDock';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { Avatar } from './Avatar';
-import { InterestChips } from './InterestChips';
 
 type Props = { user: User };
 

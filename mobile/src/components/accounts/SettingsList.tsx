@@ -3,6 +3,7 @@ import type { Body } from '@fitness/domain/schemas/api';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { useSaveProfile } from '../../hooks/accounts/useProfile';
 import { useSignOut } from '../../hooks/accounts/useSignIn';
 import { t } from '../../i18n';
@@ -13,7 +14,6 @@ import { LinkRow } from '../ui/LinkRow';
 import { Text } from '../ui/Text';
 import { TimeRow } from '../ui/TimeRow';
 import { Toggle } from '../ui/Toggle';
-import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 type Props = { user: User };
 

@@ -2,6 +2,7 @@ import { MAX_PAUSES } from '@fitness/domain/rules/route';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
+import { RouteFigures } from './RouteFigures';
 import { useFinishRecording } from '../../hooks/activities/useActivities';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
@@ -14,7 +15,6 @@ import { Failure } from '../ui/Failure';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
-import { RouteFigures } from './RouteFigures';
 
 type Props = { recording: Recording; finish: ReturnType<typeof useFinishRecording> };
 

@@ -1,10 +1,10 @@
 import { MIN_ACTIVITY_METRES, type MeasuredRoute } from '@fitness/domain/rules/route';
 import type { ReactElement } from 'react';
 
+import { RouteMap } from './RouteMap';
 import { t } from '../../i18n';
 import { formatSeconds } from '../../i18n/dates';
 import { Figures } from '../ui/Figures';
-import { RouteMap } from './RouteMap';
 
 type Props = { route: MeasuredRoute | undefined; seconds: number };
 

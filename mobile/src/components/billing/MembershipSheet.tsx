@@ -2,6 +2,7 @@ import { MEMBERSHIP_CENTS } from '@fitness/domain/rules/prices';
 import type { Community } from '@fitness/domain/schemas/communities';
 import type { ReactElement } from 'react';
 
+import { BillingNotice } from './BillingNotice';
 import { useServiceInfo } from '../../hooks/accounts/useProfile';
 import { usePurchase } from '../../hooks/billing/useBilling';
 import { t } from '../../i18n';
@@ -11,7 +12,6 @@ import { Fact } from '../ui/Fact';
 import { Failure } from '../ui/Failure';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { BillingNotice } from './BillingNotice';
 
 type Props = {
   community: Pick<Community, 'id' | 'name' | 'priceTier'>;

@@ -3,6 +3,7 @@ import { MEMBERSHIP_CENTS } from '@fitness/domain/rules/prices';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { ReactElement } from 'react';
 
+import { Remover } from './Remover';
 import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
@@ -11,7 +12,6 @@ import { accents, colors } from '../../theme/tokens';
 import { Joiner } from '../communities/Joiner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Remover } from './Remover';
 
 type Props = { challenge: Challenge; choosing: Choosing; wide?: boolean };
 

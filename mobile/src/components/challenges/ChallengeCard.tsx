@@ -4,6 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AddControl } from './AddControl';
+import { ChallengePills } from './ChallengePills';
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
 import { countedIn, describeFit } from '../../i18n/fit';
@@ -16,8 +18,6 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { AddControl } from './AddControl';
-import { ChallengePills } from './ChallengePills';
 
 type Props = { challenge: Challenge; choosing: Choosing; reason?: string; onDismiss?: () => void };
 

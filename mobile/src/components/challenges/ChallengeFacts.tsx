@@ -8,13 +8,13 @@ import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Today } from '@fitness/domain/schemas/progress';
 import type { ReactElement } from 'react';
 
+import { PermissionFact } from './PermissionFact';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/dates';
 import type { PermissionName } from '../../services/device/contracts';
 import { Card } from '../ui/Card';
 import { Fact } from '../ui/Fact';
 import { Notice } from '../ui/Notice';
-import { PermissionFact } from './PermissionFact';
 
 type Props = { challenge: Challenge; today: Today; finishRate: number | null | undefined };
 

@@ -4,13 +4,13 @@ import { MEMBERSHIP_CENTS } from '@fitness/domain/rules/prices';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { ReactElement } from 'react';
 
+import { PhasePill } from './PhasePill';
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
 import { monthlyPrice } from '../../i18n/money';
 import { CoinPill } from '../ui/CoinPill';
 import { Pill } from '../ui/Pill';
 import { Row } from '../ui/Row';
-import { PhasePill } from './PhasePill';
 
 type Props = { challenge: Challenge; choosing: Choosing };
 

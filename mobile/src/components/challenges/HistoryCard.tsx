@@ -1,11 +1,11 @@
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { ReactElement } from 'react';
 
+import { DaysChart } from './DaysChart';
 import { useHistory } from '../../hooks/progress/useToday';
 import { t } from '../../i18n';
 import { Card } from '../ui/Card';
 import { Unloaded } from '../ui/Unloaded';
-import { DaysChart } from './DaysChart';
 
 type Props = { challenge: Challenge };
 

@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
+import { PhasePill } from './PhasePill';
+import { Remover } from './Remover';
 import { t } from '../../i18n';
 import { formatTime, formatWeekday } from '../../i18n/dates';
 import { kindLooks } from '../../theme/kinds';
@@ -14,8 +16,6 @@ import { Headline } from '../ui/Headline';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Tappable } from '../ui/Tappable';
-import { PhasePill } from './PhasePill';
-import { Remover } from './Remover';
 
 type Props = { item: TodayItem; today: Today; index: number; onMove: (to: number) => void };
 

@@ -5,6 +5,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChallengeCard } from './ChallengeCard';
+import { DaySummary } from './DaySummary';
+import { FilterChips } from './FilterChips';
+import { StarterSet } from './StarterSet';
+import { Suggestions } from './Suggestions';
 import { useBrowsing, type Choosing } from '../../hooks/challenges/useChoosing';
 import { useOnline } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -17,11 +22,6 @@ import { Notice } from '../ui/Notice';
 import { PagedList } from '../ui/PagedList';
 import { SearchField } from '../ui/SearchField';
 import { Text } from '../ui/Text';
-import { ChallengeCard } from './ChallengeCard';
-import { DaySummary } from './DaySummary';
-import { FilterChips } from './FilterChips';
-import { StarterSet } from './StarterSet';
-import { Suggestions } from './Suggestions';
 
 type Props = { choosing: Choosing; start: { communityId?: string; kind?: Kind; starter?: string } };
 

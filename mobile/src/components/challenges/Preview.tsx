@@ -2,15 +2,15 @@ import { valuesFor } from '@fitness/domain/rules/fit';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { ReactElement } from 'react';
 
+import { ChallengePills } from './ChallengePills';
+import { DaysChart } from './DaysChart';
+import { StateNotes } from './StateNotes';
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
 import { describeFit } from '../../i18n/fit';
 import { kindLooks } from '../../theme/kinds';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
-import { ChallengePills } from './ChallengePills';
-import { DaysChart } from './DaysChart';
-import { StateNotes } from './StateNotes';
 
 type Props = { challenge: Challenge; choosing: Choosing };
 

@@ -1,15 +1,15 @@
 import type { TodayItem } from '@fitness/domain/schemas/progress';
 import type { ReactElement } from 'react';
 
+import { AddControl } from './AddControl';
+import { PhasePill } from './PhasePill';
+import { StateNotes } from './StateNotes';
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
 import { kindLooks } from '../../theme/kinds';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
 import { Pill } from '../ui/Pill';
-import { AddControl } from './AddControl';
-import { PhasePill } from './PhasePill';
-import { StateNotes } from './StateNotes';
 
 type Props = { item: TodayItem; choosing: Choosing };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { ChallengeCard } from './ChallengeCard';
 import { useDismiss, useSuggestions, type Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
 import { Failure } from '../ui/Failure';
 import { Text } from '../ui/Text';
-import { ChallengeCard } from './ChallengeCard';
 
 type Props = { choosing: Choosing };
 

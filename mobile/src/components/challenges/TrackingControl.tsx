@@ -4,11 +4,11 @@ import type { Log } from '@fitness/domain/schemas/progress';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { LogCard } from './LogCard';
 import { useHealthSync } from '../../hooks/progress/useHealthSync';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { LogCard } from './LogCard';
 
 type Props = { challenge: Challenge; logs: Log[] };
 

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { Joiner } from './Joiner';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { Joiner } from './Joiner';
 
 type Props = { community: ComponentProps<typeof Joiner>['community'] };
 

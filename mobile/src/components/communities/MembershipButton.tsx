@@ -2,13 +2,13 @@ import type { Community } from '@fitness/domain/schemas/communities';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { Joiner } from './Joiner';
 import { useLeave } from '../../hooks/communities/useCommunities';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { Joiner } from './Joiner';
 
 type Props = { community: Community; addedTitles: string[] };
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { RankRow } from './RankRow';
 import { useLeaderboard } from '../../hooks/communities/useLeaderboard';
 import { useOnline } from '../../hooks/useApi';
 import { t } from '../../i18n';
 import { Failure } from '../ui/Failure';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
-import { RankRow } from './RankRow';
 
 type Props = { communityId: string };
 

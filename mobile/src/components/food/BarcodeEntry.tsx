@@ -3,6 +3,8 @@ import type { Meal } from '@fitness/domain/rules/kinds';
 import { portionOf } from '@fitness/domain/rules/nutrition';
 import { useState, type ReactElement } from 'react';
 
+import { Scanner } from './Scanner';
+import { ValuesForm } from './ValuesForm';
 import { PORTION_FORM, PRODUCT_FORM } from '../../hooks/food/foodForms';
 import { useFoodActions, useLookUp, useSaveProduct } from '../../hooks/food/useFood';
 import { t } from '../../i18n';
@@ -13,8 +15,6 @@ import { Failure } from '../ui/Failure';
 import { Field } from '../ui/Field';
 import { Headline } from '../ui/Headline';
 import { Notice } from '../ui/Notice';
-import { Scanner } from './Scanner';
-import { ValuesForm } from './ValuesForm';
 
 export type EntryProps = { meal: Meal; onDone: () => void };
 

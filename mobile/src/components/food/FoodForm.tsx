@@ -1,8 +1,8 @@
 import type { FoodValues } from '@fitness/domain/schemas/food';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { FOOD_FORM } from '../../hooks/food/foodForms';
 import { ValuesForm } from './ValuesForm';
+import { FOOD_FORM } from '../../hooks/food/foodForms';
 
 type Props = Pick<ComponentProps<typeof ValuesForm<FoodValues>>, 'onSave' | 'onSaved'> & {
   food?: FoodValues;

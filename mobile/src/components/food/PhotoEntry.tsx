@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
+import type { EntryProps } from './BarcodeEntry';
+import { FoodForm } from './FoodForm';
 import { useServiceInfo } from '../../hooks/accounts/useProfile';
 import { useEstimate, useFoodActions } from '../../hooks/food/useFood';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
@@ -8,8 +10,6 @@ import { ModelNotice } from '../coach/ModelNotice';
 import { Button } from '../ui/Button';
 import { Failure } from '../ui/Failure';
 import { Notice } from '../ui/Notice';
-import type { EntryProps } from './BarcodeEntry';
-import { FoodForm } from './FoodForm';
 
 export function PhotoEntry({ meal, onDone }: EntryProps): ReactElement {
   const { add } = useFoodActions();

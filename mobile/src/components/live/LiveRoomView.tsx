@@ -3,6 +3,8 @@ import type { LiveSession } from '@fitness/domain/schemas/live';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PinnedTimer } from './PinnedTimer';
+import { QuestionBubble } from './QuestionBubble';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { useLiveRoom } from '../../hooks/live/useLive';
 import { t } from '../../i18n';
@@ -17,8 +19,6 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Segments } from '../ui/Segments';
 import { Spinner } from '../ui/Spinner';
-import { PinnedTimer } from './PinnedTimer';
-import { QuestionBubble } from './QuestionBubble';
 
 type Props = { session: LiveSession };
 

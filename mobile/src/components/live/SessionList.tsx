@@ -1,12 +1,12 @@
 import type { Community } from '@fitness/domain/schemas/communities';
 import type { ReactElement } from 'react';
 
+import { SessionCard } from './SessionCard';
 import { useServiceInfo } from '../../hooks/accounts/useProfile';
 import { useSessions } from '../../hooks/live/useLive';
 import { t } from '../../i18n';
 import { Failure } from '../ui/Failure';
 import { Text } from '../ui/Text';
-import { SessionCard } from './SessionCard';
 
 type Props = { community: Community };
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { SettingsButton } from './SettingsButton';
 import { usePermission } from '../../hooks/usePermission';
 import { t } from '../../i18n';
 import type { PermissionName } from '../../services/device/contracts';
@@ -8,7 +9,6 @@ import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Pill } from '../ui/Pill';
 import { Spinner } from '../ui/Spinner';
-import { SettingsButton } from './SettingsButton';
 
 type Props = PropsWithChildren<{ name: PermissionName }>;
 

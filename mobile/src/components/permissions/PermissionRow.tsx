@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SettingsButton } from './SettingsButton';
 import { usePermission } from '../../hooks/usePermission';
 import { t } from '../../i18n';
 import type { PermissionName } from '../../services/device/contracts';
@@ -8,7 +9,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
 import { Text } from '../ui/Text';
-import { SettingsButton } from './SettingsButton';
 
 type Props = { name: PermissionName };
 

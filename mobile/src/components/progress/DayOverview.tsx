@@ -2,6 +2,8 @@ import type { User } from '@fitness/domain/schemas/accounts';
 import type { Today } from '@fitness/domain/schemas/progress';
 import type { ReactElement } from 'react';
 
+import { DayCard } from './DayCard';
+import { GoalList } from './GoalList';
 import { useStanding } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
 import { SavingGoal } from '../rewards/SavingGoal';
@@ -9,8 +11,6 @@ import { SampleNotice } from '../shell/SampleNotice';
 import { Card } from '../ui/Card';
 import { FigureCard } from '../ui/FigureCard';
 import { Row } from '../ui/Row';
-import { DayCard } from './DayCard';
-import { GoalList } from './GoalList';
 
 type Props = { today: Today; user: User };
 

@@ -3,6 +3,7 @@ import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
+import { GoalCard } from './GoalCard';
 import { useJoined } from '../../hooks/communities/useCommunities';
 import { t } from '../../i18n';
 import { AdviceCards } from '../challenges/AdviceCards';
@@ -13,7 +14,6 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
-import { GoalCard } from './GoalCard';
 
 type Props = { today: Today };
 

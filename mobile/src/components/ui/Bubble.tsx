@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { accents, colors, radius, shadow, space } from '../../theme/tokens';
 import { Text } from './Text';
+import { accents, colors, radius, shadow, space } from '../../theme/tokens';
 
 type Props = PropsWithChildren<{ text: string; author?: string; look: 'own' | 'other' | 'host' }>;
 

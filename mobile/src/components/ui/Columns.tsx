@@ -1,10 +1,10 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, space } from '../../theme/tokens';
 import type { PlotProps } from './ColumnPlot';
 import { Row } from './Row';
 import { Text } from './Text';
+import { colors, space } from '../../theme/tokens';
 
 type Props = PlotProps & { axis: string[] };
 

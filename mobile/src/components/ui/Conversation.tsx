@@ -9,12 +9,12 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
-import { t } from '../../i18n';
-import { colors, space } from '../../theme/tokens';
 import { Dock } from './Dock';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { t } from '../../i18n';
+import { colors, space } from '../../theme/tokens';
 
 type Props = PropsWithChildren<{
   label: string;

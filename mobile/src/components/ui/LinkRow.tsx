@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '../../theme/kinds';
-import { colors, space } from '../../theme/tokens';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+import type { IconName } from '../../theme/kinds';
+import { colors, space } from '../../theme/tokens';
 
 type Props = { icon: IconName; label: string; danger?: boolean; onPress: () => void };
 

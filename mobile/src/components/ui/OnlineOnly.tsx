@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { Blank } from './Blank';
 import { useOnline } from '../../hooks/useApi';
 import { t } from '../../i18n';
-import { Blank } from './Blank';
 
 /** For what would mislead, or can't work, without the server. */
 export function OnlineOnly({ children }: PropsWithChildren): ReactNode {

@@ -1,16 +1,16 @@
 import { readTypedTime } from '@fitness/domain/rules/typedTime';
 import { useState, type ReactElement } from 'react';
 
-import { usePermission } from '../../hooks/usePermission';
-import { t } from '../../i18n';
-import { formatTime } from '../../i18n/dates';
-import { colors } from '../../theme/tokens';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Field } from './Field';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { usePermission } from '../../hooks/usePermission';
+import { t } from '../../i18n';
+import { formatTime } from '../../i18n/dates';
+import { colors } from '../../theme/tokens';
 
 type Props = { label: string; time: string | null; onChange: (time: string | null) => void };
 

@@ -3,8 +3,8 @@ import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Log } from '@fitness/domain/schemas/progress';
 import { randomUUID } from 'expo-crypto';
 
-import { t } from '../../i18n';
 import { useQueueWrite } from './useOutbox';
+import { t } from '../../i18n';
 
 /** Both work offline, and resolve to whether they were stored. */
 export function useLogging(challenge: Challenge): {

@@ -8,8 +8,8 @@ import {
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import { t } from '../../i18n';
 import type { LocationSource } from './contracts';
+import { t } from '../../i18n';
 
 const TASK = 'record-route';
 
