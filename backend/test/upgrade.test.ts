@@ -4,10 +4,8 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { expect, test } from 'vitest';
 
-import { Member } from './support/caller.ts';
 import { scratchFolder } from './support/folders.ts';
 import { testWorld } from './support/testWorld.ts';
-import { PASSWORD } from './support/world.ts';
 
 test('a database of release 0.1.0 opens whole', async () => {
   const DATA_DIR = scratchFolder();
@@ -16,13 +14,10 @@ test('a database of release 0.1.0 opens whole', async () => {
   new Database(join(DATA_DIR, 'app.sqlite')).exec(`pragma foreign_keys = off; ${dump}`).close();
 
   const world = await testWorld({ env: { DATA_DIR }, start: '2027-03-10T13:00:00.000Z' });
-  const signIn = async (email: string) => {
-    const { accessToken, userId } = await world.visitor.call('POST /auth/sign-in', {
-      body: { email, password: PASSWORD },
-    });
-    return new Member(world.app, () => accessToken, userId, email);
-  };
-  const [member, operator] = [await signIn('person1@example.com'), await signIn('person3@example.com')];
+  const [member, operator] = [
+    await world.signIn('person1@example.com'),
+    await world.signIn('person3@example.com'),
+  ];
 
   expect(await member.me()).toMatchObject({ coins: 10, xp: 20, streakCurrent: 1 });
   expect((await member.today()).challenges).toMatchObject([{ value: 20, completed: true }]);

@@ -1,10 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { scratchFolder } from './support/folders.ts';
 import { testWorld } from './support/testWorld.ts';
 import { createWriteQueue } from '../src/db/writeQueue.ts';
 import { DATABASE_FILE } from '../src/services/runtime.ts';
@@ -26,8 +25,7 @@ test('a failing command is undone, and the others in its batch are kept', async 
 });
 
 test('a locked database gives 503, and the retry is saved once', async () => {
-  const directory = mkdtempSync(join(tmpdir(), 'fitness-lock-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const directory = scratchFolder();
   const world = await testWorld({ env: { DATA_DIR: directory }, logger: false });
   const member = await world.member();
   await member.take(await world.challenge());
@@ -40,4 +38,26 @@ test('a locked database gives 503, and the retry is saved once', async () => {
   expect(refusal.headers).toHaveProperty('retry-after');
   await member.call('POST /progress', { body });
   expect((await member.today()).challenges).toMatchObject([{ value: 5 }]);
+});
+
+test('a full disk gives 503 and saves no part of the write; with room again, the retry is saved once', async () => {
+  const world = await testWorld({ env: { DATA_DIR: scratchFolder() }, logger: false });
+  const member = await world.member();
+  await member.take(await world.challenge({ goal: 1000 }));
+  const sqlite = world.runtime.read(({ db }) => db.$client);
+  const send = (count: number) =>
+    member.attempt('POST /progress', {
+      body: { clientId: `log ${count}`, kind: 'reading', value: 1, source: 'manual' },
+    });
+
+  // SQLite reports this limit just as it does a full disk.
+  sqlite.pragma('max_page_count = 1');
+  let saved = 0;
+  while ((await send(saved)).status === 200) saved++;
+  expect(await send(saved)).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  expect([(await member.today()).challenges[0]?.value, world.auditFailures()]).toEqual([saved, []]);
+
+  sqlite.pragma('max_page_count = 1000000');
+  expect([(await send(saved)).status, (await send(saved)).status]).toEqual([200, 200]);
+  expect((await member.today()).challenges).toMatchObject([{ value: saved + 1 }]);
 });

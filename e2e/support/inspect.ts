@@ -1,9 +1,7 @@
 import { join } from 'node:path';
 
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
-
-import type { Page } from '@fitness/domain/schemas/fields';
 
 const CONTROLS =
   'input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]';

@@ -1,6 +1,6 @@
 import type { Router } from './http/router.ts';
 import { importCodes } from '../services/codeImport/importing.ts';
-import { listBatches, voidBatch } from '../services/rewards/batches.ts';
+import { decideBatch, listBatches } from '../services/rewards/batches.ts';
 import { listRewards, loadReward } from '../services/rewards/catalog.ts';
 import { createReward, editReward, setRewardPicture } from '../services/rewards/catalogEditing.ts';
 
@@ -18,5 +18,6 @@ export function rewardAdminRoutes(route: Router): void {
   route.read('GET /admin/rewards/:id/batches', (ctx, { params, query }) =>
     listBatches(ctx, params.id, query),
   );
-  route.write('POST /admin/batches/:id/void', (ctx, { params }) => voidBatch(ctx, params.id));
+  route.write('POST /admin/batches/:id/void', (ctx, { params }) => decideBatch(ctx, params.id, 'voided'));
+  route.write('POST /admin/batches/:id/confirm', (ctx, { params }) => decideBatch(ctx, params.id, 'active'));
 }

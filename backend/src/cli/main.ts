@@ -35,9 +35,20 @@ program
   .description('check every stored total against its records')
   .action(async () => (await import('./audit.ts')).printAudit());
 
+program
+  .command('backup <file>')
+  .description('save the database and uploads as one new file; works while the server runs')
+  .action(async (file: string) => (await import('./backup.ts')).backup(file));
+
+program
+  .command('restore <file>')
+  .description('put a backup in place, with the server stopped and its key in the data folder')
+  .action(async (file: string) => (await import('./restore.ts')).restoreBackup(file));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof StartupError || error instanceof Problem)) throw error;
+  const isSystemRefusal = error instanceof Error && 'syscall' in error;
+  if (!(error instanceof StartupError || error instanceof Problem || isSystemRefusal)) throw error;
   program.error(error.message);
 }

@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { existsSync } from 'node:fs';
 
 import { searchableText } from '@fitness/domain/rules/browsing';
 import type { Kind } from '@fitness/domain/rules/kinds';
@@ -7,6 +7,7 @@ import Database from 'better-sqlite3';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
+import { admit, MIGRATIONS } from './admission.ts';
 import { openCode, sealCode } from '../core/codeSealing.ts';
 import type { Vault } from '../core/vault.ts';
 
@@ -16,6 +17,7 @@ export type Db = BetterSQLite3Database & { $client: Database.Database };
 const LOCK_WAIT_MS = 200;
 
 export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LOCK_WAIT_MS): Db {
+  if (existsSync(path)) admit(path, vault);
   const sqlite = new Database(path);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
@@ -30,8 +32,9 @@ export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LO
   sqlite.function('searchable_text', (title: string, kind: Kind, communityName: string) =>
     searchableText({ title, kind, communityName }),
   );
+  sqlite.function('seal', (text: string) => vault.seal(text));
   const db = drizzle(sqlite, { casing: 'snake_case' });
-  migrate(db, { migrationsFolder: fileURLToPath(new URL('migrations', import.meta.url)) });
+  migrate(db, MIGRATIONS);
   sqlite.pragma(`busy_timeout = ${lockWaitMs}`);
   return db;
 }

@@ -28,7 +28,10 @@ export const codeBatches = sqliteTable(
     state: text({ enum: BATCH_STATES }).notNull(),
     createdAt: text().notNull(),
   },
-  (table) => [index('code_batches_by_reward').on(table.rewardId, table.state)],
+  (table) => [
+    index('code_batches_by_reward').on(table.rewardId, table.state),
+    index('code_batches_by_state').on(table.state),
+  ],
 );
 
 /** A batch's codes of one expiry day, counted, so that reading the stock never counts codes. */

@@ -27,14 +27,18 @@ export interface RuntimeOptions {
   lockWaitMs?: number;
 }
 
+export function existingDatabase(directory: string): string {
+  const path = join(directory, DATABASE_FILE);
+  if (!existsSync(path))
+    throw new StartupError(`There is no database at ${path}. Set DATA_DIR to the server's folder.`);
+  return path;
+}
+
 function locateData(directory: string, storage: RuntimeOptions['storage']): { path: string; key: Buffer } {
   if (storage === 'memory') return { path: ':memory:', key: randomBytes(KEY_BYTES) };
-  const path = join(directory, DATABASE_FILE);
-  const isNew = !existsSync(path);
-  if (isNew && storage === 'existing')
-    throw new StartupError(`There is no database at ${path}. Set DATA_DIR to the server's folder.`);
+  const path = storage === 'existing' ? existingDatabase(directory) : join(directory, DATABASE_FILE);
   mkdirSync(directory, { recursive: true, mode: 0o700 });
-  return { path, key: loadKey(join(directory, KEY_FILE), { mayCreate: isNew }) };
+  return { path, key: loadKey(join(directory, KEY_FILE), { mayCreate: !existsSync(path) }) };
 }
 
 export function openRuntime(

@@ -72,6 +72,13 @@ export async function createWorld({
     return person;
   }
 
+  async function signIn(email: string) {
+    const { accessToken, userId } = await new Visitor(app).call('POST /auth/sign-in', {
+      body: { email, password: PASSWORD },
+    });
+    return new Member(app, () => accessToken, userId, email);
+  }
+
   function giveCoins({ id }: Member, coins: number) {
     return runtime.write((ctx) =>
       moveCoins(ctx, {
@@ -164,6 +171,7 @@ export async function createWorld({
     timezone,
     visitor: new Visitor(app),
     member,
+    signIn,
     creator,
     operator,
     newOperator,

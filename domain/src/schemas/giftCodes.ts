@@ -41,7 +41,7 @@ const importReport = z.object({
 });
 export type ImportReport = z.infer<typeof importReport>;
 
-export const BATCH_STATES = ['loading', 'active', 'voided'] as const;
+export const BATCH_STATES = ['loading', 'active', 'held', 'voided'] as const;
 
 const batch = z.object({
   id,
@@ -66,6 +66,10 @@ export const giftCodeEndpoints = {
     access: 'admin',
     query: pageQuery,
     response: pageOf(batch),
+  },
+  'POST /admin/batches/:id/confirm': {
+    summary: 'After a restore, confirm that a held batch has sent nothing since the backup',
+    access: 'admin',
   },
   'POST /admin/batches/:id/void': { summary: "Void a batch's unsent codes", access: 'admin' },
 } as const satisfies Endpoints;

@@ -12,6 +12,7 @@ export const TRAIL_ACTIONS = [
   'unarchived',
   'imported',
   'voided',
+  'confirmedBatch',
   'fulfilled',
   'rejected',
   'replaced',
@@ -42,6 +43,9 @@ export type TrailEntry = z.infer<typeof trailEntry>;
 
 const figures = z.object({
   paused: z.boolean(),
+  onHold: z
+    .array(z.object({ id, title: z.string() }))
+    .describe('Rewards with batches that a restore has held'),
   coinsOutstanding: z.number(),
   pending: z.number(),
   problems: z.number(),

@@ -1,10 +1,10 @@
 import type { Query } from '@fitness/domain/schemas/api';
 import type { Page } from '@fitness/domain/schemas/fields';
 import type { CodeBatch } from '@fitness/domain/schemas/giftCodes';
-import { and, desc, eq, getTableColumns, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { found } from '../../core/errors.ts';
+import { found, Problem } from '../../core/errors.ts';
 import { PAGE_FETCH, readCursor, toPage } from '../../core/paging.ts';
 import { codeBatches, codeLots } from '../../models/giftCodes.ts';
 import type { Context, MemberContext } from '../context.ts';
@@ -13,7 +13,7 @@ import { reserveForWaiting } from './pool.ts';
 import { recordAction } from './trail.ts';
 
 export function hasBatches({ db }: Context, rewardId: string): boolean {
-  const active = and(eq(codeBatches.rewardId, rewardId), eq(codeBatches.state, 'active'));
+  const active = and(eq(codeBatches.rewardId, rewardId), inArray(codeBatches.state, ['active', 'held']));
   return db.select().from(codeBatches).where(active).get() !== undefined;
 }
 
@@ -45,10 +45,15 @@ export function listBatches(
   );
 }
 
-export function voidBatch(ctx: MemberContext, id: string): void {
+/** Voiding is final, and only a held batch can become active again. */
+export function decideBatch(ctx: MemberContext, id: string, state: 'active' | 'voided'): void {
   const batch = found(ctx.db.select().from(codeBatches).where(eq(codeBatches.id, id)).get(), 'batch');
-  if (batch.state !== 'active') return;
-  ctx.db.update(codeBatches).set({ state: 'voided' }).where(eq(codeBatches.id, id)).run();
+  if (batch.state === state) return;
+  if (batch.state !== 'held' && batch.state !== 'active')
+    throw new Problem(409, 'batch_closed', 'This batch has been voided, or is still loading.');
+  ctx.db.update(codeBatches).set({ state }).where(eq(codeBatches.id, id)).run();
   reserveForWaiting(ctx);
-  recordAction(ctx, 'voided', { subject: loadReward(ctx, batch.rewardId).title });
+  recordAction(ctx, state === 'voided' ? 'voided' : 'confirmedBatch', {
+    subject: loadReward(ctx, batch.rewardId).title,
+  });
 }

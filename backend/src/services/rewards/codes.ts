@@ -7,6 +7,7 @@ import { clash, found, invalid, Problem } from '../../core/errors.ts';
 import { giftCodes, NEVER, type GiftCodeRow } from '../../models/giftCodes.ts';
 import type { RedemptionRow } from '../../models/redemptions.ts';
 import type { Context } from '../context.ts';
+import { rewardsOnHold } from './holds.ts';
 import { findCode, releaseCode, reserveCode } from './pool.ts';
 import { codeDay } from './stock.ts';
 
@@ -31,6 +32,12 @@ function storeTypedCode(ctx: Context, request: RedemptionRow, typed: TypedCode):
 
 function takePooledCode(ctx: Context, request: RedemptionRow): GiftCodeRow {
   if (request.delivery !== 'pool') throw invalid({ field: 'code', message: 'Give a code or a link' });
+  if (rewardsOnHold(ctx).some(({ id }) => id === request.rewardId))
+    throw new Problem(
+      409,
+      'codes_on_hold',
+      "This reward's codes are on hold after a restore. Confirm or void them first.",
+    );
   const code = reserveCode(ctx, request);
   if (!code) throw new Problem(409, 'no_code', 'The pool has no valid code left. Import more, or type one.');
   return code;

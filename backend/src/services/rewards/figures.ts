@@ -6,6 +6,7 @@ import { and, count, eq, lte, sql, type SQL } from 'drizzle-orm';
 import { redemptions } from '../../models/redemptions.ts';
 import { rewards } from '../../models/rewards.ts';
 import type { Context } from '../context.ts';
+import { rewardsOnHold } from './holds.ts';
 import { hasOpenReport } from './requests.ts';
 import { freshFrom, stockOnHand } from './stock.ts';
 import { isOn } from './switches.ts';
@@ -25,6 +26,7 @@ export function readFigures(ctx: Context): ProgrammeFigures {
     db.select({ total: count() }).from(redemptions).where(filter).get()?.total ?? 0;
   return {
     paused: isOn(ctx, 'redemptionsPaused'),
+    onHold: rewardsOnHold(ctx),
     coinsOutstanding: db.get<{ coins: number }>(
       sql`select total(coins) as coins from users where deleted_at is null`,
     ).coins,

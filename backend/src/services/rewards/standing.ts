@@ -6,6 +6,7 @@ import type { Standing } from '@fitness/domain/schemas/rewards';
 import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
 
 import { loadReward } from './catalog.ts';
+import { rewardsOnHold } from './holds.ts';
 import { isOn } from './switches.ts';
 import { param, prepared } from '../../db/prepared.ts';
 import type { UserRow } from '../../models/accounts.ts';
@@ -46,7 +47,7 @@ export function redeemerOf(ctx: Context, user: UserRow): Redeemer & { recentRequ
     coins: user.coins,
     level: levelOf(user.xp),
     country: user.country,
-    paused: user.redemptionsPaused || isOn(ctx, 'redemptionsPaused'),
+    paused: user.redemptionsPaused || isOn(ctx, 'redemptionsPaused') || rewardsOnHold(ctx).length > 0,
     recentRequests: recent.map(({ createdAt }) => createdAt),
   };
 }

@@ -9,14 +9,40 @@ import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Headline } from '../ui/Headline';
 import { Pill } from '../ui/Pill';
+import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
 type Props = { batch: CodeBatch };
 
-export function BatchCard({ batch: { id, state, size, free, createdAt } }: Props): ReactElement {
+function BatchButton({ id, step }: { id: string; step: 'confirm' | 'void' }): ReactElement {
   const [asking, setAsking] = useState(false);
-  const voiding = useCatalogChange('POST /admin/batches/:id/void');
+  const change = useCatalogChange(`POST /admin/batches/:id/${step}`);
   const close = (): void => setAsking(false);
+
+  return (
+    <>
+      <Button
+        grow
+        look={step === 'void' ? 'danger' : 'soft'}
+        label={t(`admin.codes.${step}`)}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t(`admin.codes.${step}Title`)}
+          action={t(`admin.codes.${step}`)}
+          status={change}
+          onConfirm={() => change.mutate({ params: { id } }, { onSuccess: close })}
+          onClose={close}
+        >
+          <Text>{t(`admin.codes.${step}Help`)}</Text>
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}
+
+export function BatchCard({ batch: { id, state, size, free, createdAt } }: Props): ReactElement {
   return (
     <Card>
       <Headline
@@ -25,22 +51,14 @@ export function BatchCard({ batch: { id, state, size, free, createdAt } }: Props
         title={t('admin.codes.batch', { free, size })}
         note={formatInstant(createdAt)}
       >
-        {state === 'voided' ? (
-          <Pill accent="grey" label={t('admin.codes.voided')} />
-        ) : (
-          <Button look="danger" label={t('admin.codes.void')} onPress={() => setAsking(true)} />
-        )}
+        {state === 'voided' && <Pill accent="grey" label={t('admin.codes.voided')} />}
+        {state === 'held' && <Pill accent="amber" label={t('admin.codes.held')} />}
       </Headline>
-      {asking && (
-        <ConfirmSheet
-          title={t('admin.codes.voidTitle')}
-          action={t('admin.codes.void')}
-          status={voiding}
-          onConfirm={() => voiding.mutate({ params: { id } }, { onSuccess: close })}
-          onClose={close}
-        >
-          <Text>{t('admin.codes.voidHelp')}</Text>
-        </ConfirmSheet>
+      {state !== 'voided' && (
+        <Row>
+          {state === 'held' && <BatchButton id={id} step="confirm" />}
+          <BatchButton id={id} step="void" />
+        </Row>
       )}
     </Card>
   );

@@ -106,6 +106,14 @@ export const admin = {
     noBatches: 'No codes imported yet',
     batch: '{{free, number}} of {{size, number}} unused',
     voided: 'Voided',
+    held: 'On hold',
+    restored:
+      'A backup was restored, and some of its unsent codes may have been sent since. Redemptions are paused until you confirm or void each batch.',
+    review: 'Review {{title}}',
+    confirm: 'Confirm unsent',
+    confirmTitle: 'Has this batch sent nothing since the backup?',
+    confirmHelp:
+      'Its codes go out again. If one was sent after the backup, a second member gets it. If in doubt, void the batch.',
     void: 'Void unused',
     voidTitle: "Void this batch's unsent codes?",
     voidHelp: 'They are never sent, and cannot be imported again. Codes already sent stay valid.',
@@ -144,6 +152,7 @@ export const admin = {
       unarchived: 'offered again',
       imported: 'imported codes for',
       voided: 'voided a batch of',
+      confirmedBatch: 'confirmed a held batch of',
       fulfilled: 'fulfilled',
       rejected: 'rejected',
       replaced: 'replaced the code of',

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ControlList } from '../../components/admin/ControlList';
+import { HoldNotice } from '../../components/admin/HoldNotice';
 import { QueueList } from '../../components/admin/QueueList';
 import { ReportList } from '../../components/admin/ReportList';
 import { StockList } from '../../components/admin/StockList';
@@ -23,6 +24,7 @@ export function AdminScreen(): ReactElement {
         onChange={setSection}
       />
       <OfflineNotice />
+      <HoldNotice />
     </List>
   );
 }

@@ -1,0 +1,12 @@
+import { readSettings } from '../core/settings.ts';
+import { restore } from '../services/backups.ts';
+
+export function restoreBackup(file: string): void {
+  const { heldBatches, keptAs } = restore(readSettings(process.env), file);
+  console.log(`Restored ${file}.`);
+  if (keptAs) console.log(`The database that it replaced is kept as ${keptAs}.`);
+  if (heldBatches > 0)
+    console.log(
+      `Redemptions are paused until an operator confirms or voids the batches with unsent codes (${heldBatches}), under Admin queue.`,
+    );
+}
