@@ -14,6 +14,9 @@ export async function buildServer(outdir: string): Promise<void> {
     outdir,
     bundle: true,
     splitting: true,
+    // V8 keeps the source in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
     platform: 'node',
     format: 'esm',
     target: 'node20',

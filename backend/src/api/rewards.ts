@@ -1,5 +1,5 @@
 import type { Router } from './http/router.ts';
-import { listRewards } from '../services/rewards/catalog.ts';
+import { readCatalog } from '../services/rewards/catalogCache.ts';
 import { redeem } from '../services/rewards/redeem.ts';
 import { readStanding } from '../services/rewards/standing.ts';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../services/rewards/wallet.ts';
 
 export function rewardRoutes(route: Router): void {
-  route.read('GET /rewards', (ctx, { query }) => listRewards(ctx, query));
+  route.read('GET /rewards', (ctx, { query }) => readCatalog(ctx, query));
   route.read('GET /me/standing', readStanding);
   route.write('POST /redemptions', (ctx, { body }) => redeem(ctx, body));
   route.read('GET /redemptions', (ctx, { query }) => listOwnRequests(ctx, query));

@@ -22,6 +22,9 @@ export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LO
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('temp_store = MEMORY');
+  // Fewer, larger checkpoints write a busy page to the database once instead of many times.
+  sqlite.pragma('wal_autocheckpoint = 4000');
+  sqlite.pragma('journal_size_limit = 64000000');
   sqlite.pragma('secure_delete = FAST');
   // SQLite's own lower() knows only ASCII.
   sqlite.function('comparison_key', { deterministic: true }, comparisonKey);

@@ -50,10 +50,12 @@ export function openRuntime(
   const db = openDatabase(path, vault, lockWaitMs);
   const enqueue = createWriteQueue(db.$client);
   const context = (): Context => ({ db, now: clock(), settings, vault });
+  // One snapshot for all of a read's queries, which also takes SQLite's lock only once.
+  const inSnapshot = db.$client.transaction((query: (ctx: Context) => unknown) => query(context()));
 
   return {
     settings,
-    read: (query) => query(context()),
+    read: (query) => inSnapshot(query) as ReturnType<typeof query>,
     write: (command) => enqueue(() => command(context())),
     // An empty command lets the ones before it finish.
     close: () => Promise.allSettled([enqueue(() => undefined)]).then(() => void db.$client.close()),

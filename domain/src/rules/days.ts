@@ -3,8 +3,9 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
+
+import { memoised } from './memo.ts';
 
 /** A calendar day, `YYYY-MM-DD`. Days compare as strings. */
 export type Day = string;
@@ -42,18 +43,25 @@ export function isTimeZone(zone: string): boolean {
   }
 }
 
-export function dayOf(instant: Instant, zone: string): Day {
-  const [month, day, year] = formatterFor(zone).format(new Date(instant)).split('/');
+// Nearly every request asks about the same few days, and each answer costs as much as a query.
+const dayAtMinute = memoised((zone, minute: number): Day => {
+  const [month, day, year] = formatterFor(zone)
+    .format(minute * MINUTE_MS)
+    .split('/');
   return `${year}-${month}-${day}`;
+});
+
+export function dayOf(instant: Instant, zone: string): Day {
+  return dayAtMinute(zone, Math.floor(Date.parse(instant) / MINUTE_MS));
 }
 
-export function shiftDay(day: Day, days: number): Day {
-  return formatISO(addDays(parseISO(day), days), { representation: 'date' });
-}
+export const shiftDay = memoised((day: Day, days: number): Day =>
+  formatISO(addDays(parseISO(day), days), { representation: 'date' }),
+);
 
-export function daysBetween(from: Day, to: Day): number {
-  return from === to ? 0 : differenceInCalendarDays(parseISO(to), parseISO(from));
-}
+export const daysBetween = memoised((from: Day, to: Day): number =>
+  differenceInCalendarDays(parseISO(to), parseISO(from)),
+);
 
 /** The `count` days that end with `last`, oldest first. */
 export function daysEnding(last: Day, count: number): Day[] {
@@ -62,7 +70,7 @@ export function daysEnding(last: Day, count: number): Day[] {
 
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(day: Day): number {
-  return getISODay(parseISO(day));
+  return new Date(day).getUTCDay() || 7;
 }
 
 export function mondayOf(day: Day): Day {

@@ -32,21 +32,37 @@ export function schemaOf(endpoint: Endpoint, url: string): FastifySchema {
   };
 }
 
+/** Compiled at its first use, so that the server starts without the wait. */
+function compiled(schema: z.ZodType): () => z.ZodType {
+  let fast: z.ZodType | undefined;
+  return () => (fast ??= z.compile(schema));
+}
+
 /** Requests and answers both pass through the contract's schemas, which drop any field that they don't name. */
 export function enforceSchemas(app: FastifyInstance): void {
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => (data) => {
-    const result = schema.safeParse(data ?? {});
-    if (result.success) return { value: result.data };
-    const issues = result.error.issues.slice(0, MAX_FIELD_ERRORS);
-    return {
-      error: invalid(...issues.map(({ path, message }) => ({ field: path.join('.') || httpPart, message }))),
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart = 'body' }) => {
+    const shape = compiled(schema);
+    return (data) => {
+      const result = shape().safeParse(data ?? {});
+      if (result.success) return { value: result.data };
+      const issues = result.error.issues.slice(0, MAX_FIELD_ERRORS);
+      return {
+        error: invalid(
+          ...issues.map(({ path, message }) => ({ field: path.join('.') || httpPart, message })),
+        ),
+      };
     };
   });
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const shape = compiled(schema);
+    // A frozen answer is one that its service keeps, and gives again.
+    const kept = new WeakMap<object, string>();
+    return (data: object) => {
+      const json = kept.get(data) ?? JSON.stringify(shape().parse(data));
+      if (data && Object.isFrozen(data)) kept.set(data, json);
+      return json;
+    };
+  });
 
   app.addContentTypeParser(FILE_TYPE, { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
 

@@ -18,9 +18,7 @@ export interface Finding {
   offenders: string[];
 }
 
-/** Checks every stored total against its records, in one snapshot, so that it is right beside a running server. */
+/** Checks every stored total against its records. A read is one snapshot, so this is right beside a running server. */
 export function audit(ctx: Context): Finding[] {
-  return ctx.db.transaction(() =>
-    CHECKS.map((check) => ({ rule: check.rule, offenders: check.offenders(ctx) })),
-  );
+  return CHECKS.map((check) => ({ rule: check.rule, offenders: check.offenders(ctx) }));
 }

@@ -30,7 +30,8 @@ export const challengeColumns = {
 export type SelectedChallenge = Omit<Challenge, 'source'>;
 
 export function describeChallenge(row: SelectedChallenge): Challenge {
-  return { ...row, source: KIND_RULES[row.kind].source };
+  // V8 is several times slower when a new key follows the spread.
+  return { source: KIND_RULES[row.kind].source, ...row };
 }
 
 const challengeById = prepared((db) =>

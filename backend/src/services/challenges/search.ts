@@ -4,6 +4,7 @@ import { KINDS, type Kind } from '@fitness/domain/rules/kinds';
 import { wordsOf } from '@fitness/domain/rules/search';
 import { and, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
+import { withRowMapper } from '../../db/rowMapper.ts';
 import { challenges } from '../../models/challenges.ts';
 import { communities } from '../../models/communities.ts';
 import type { Context, MemberContext } from '../context.ts';
@@ -78,7 +79,8 @@ function sourceOf(
     return { index: 'challenges_by_client_id', only: sql`challenges.community_id in ${own}` };
   const others = sql`challenges.community_id not in ${own} and not communities.hidden`;
   if (filter.communityId) return { index: 'challenges_by_client_id', only: others };
-  const seqs = fewMatches(ctx, filter);
+  const isKindAlone = filter.kind && !filter.q && !filter.price && !filter.tracking;
+  const seqs = isKindAlone && order === 'popular' ? undefined : fewMatches(ctx, filter);
   if (seqs)
     return {
       index: 'challenges_by_seq',
@@ -111,11 +113,11 @@ export function searchChallenges(
   const page = sql`(select challenges.rowid from challenges indexed by ${sql.identifier(index)}
     cross join communities on communities.id = challenges.community_id
     where ${and(only, conditionsOf(ctx, today, filter), beyond)} order by ${key}, seq limit ${limit})`;
-  return ctx.db
+  const query = ctx.db
     .select({ ...challengeColumns, key: sql<number | string>`${key}`, seq: challenges.seq })
     .from(challenges)
     .innerJoin(communities, eq(communities.id, challenges.communityId))
     .where(sql`challenges.rowid in ${page}`)
-    .orderBy(key, challenges.seq)
-    .all();
+    .orderBy(key, challenges.seq);
+  return withRowMapper(query.prepare()).all();
 }

@@ -8,9 +8,16 @@ import { localMember } from '../accounts/users.ts';
 import { readChallenge } from '../challenges/describe.ts';
 import type { MemberContext } from '../context.ts';
 
+export const progressColumns = {
+  value: dailyProgress.value,
+  completedAt: dailyProgress.completedAt,
+  xpGranted: dailyProgress.xpGranted,
+  coinsGranted: dailyProgress.coinsGranted,
+};
+
 /** A day without a row is a day without records. */
 export function describeProgress(
-  row: typeof dailyProgress.$inferSelect | undefined,
+  row: Pick<typeof dailyProgress.$inferSelect, keyof typeof progressColumns> | undefined,
   goal: number,
 ): Omit<HistoryDay, 'date'> {
   const { value = 0, completedAt = null, xpGranted = 0, coinsGranted = 0 } = row ?? {};

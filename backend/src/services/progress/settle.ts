@@ -16,6 +16,7 @@ import { challengeColumns } from '../challenges/describe.ts';
 import { changesFrom } from '../challenges/pickHistory.ts';
 import { lapsesOf } from '../communities/standing.ts';
 import type { Context } from '../context.ts';
+import { progressColumns } from './history.ts';
 import { payCompletion } from './pay.ts';
 import { readTally, recountTally } from './totals.ts';
 
@@ -35,12 +36,7 @@ const candidates = prepared((db) =>
       creatorId: communities.creatorId,
       pick: { at: picks.at, on: picks.on, added: picks.added },
       membership: { expiresAt: memberships.expiresAt, pastLapses: memberships.pastLapses },
-      progress: {
-        value: dailyProgress.value,
-        completedAt: dailyProgress.completedAt,
-        xpGranted: dailyProgress.xpGranted,
-        coinsGranted: dailyProgress.coinsGranted,
-      },
+      progress: progressColumns,
     })
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))

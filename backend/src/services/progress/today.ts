@@ -2,7 +2,8 @@ import { isRunning, termsOn } from '@fitness/domain/rules/completion';
 import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { describeProgress } from './history.ts';
+import { describeProgress, progressColumns } from './history.ts';
+import { tallyColumns } from './totals.ts';
 import { param, prepared } from '../../db/prepared.ts';
 import { challenges } from '../../models/challenges.ts';
 import { communities, memberships } from '../../models/communities.ts';
@@ -21,7 +22,9 @@ const addedChallenges = prepared((db) =>
     .select({
       challenge: challengeColumns,
       membership: { status: memberships.status, expiresAt: memberships.expiresAt },
-      plan: { position: picks.position, weekdays: picks.weekdays, reminder: picks.reminder },
+      position: picks.position,
+      weekdays: picks.weekdays,
+      reminder: picks.reminder,
     })
     .from(picks)
     .innerJoin(challenges, eq(challenges.id, picks.challengeId))
@@ -31,13 +34,12 @@ const addedChallenges = prepared((db) =>
       and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
     )
     .where(and(eq(picks.userId, param('userId')), eq(picks.added, true)))
-    .orderBy(picks.position)
     .prepare(),
 );
 
 const progressOfDay = prepared((db) =>
   db
-    .select()
+    .select({ challengeId: dailyProgress.challengeId, ...progressColumns })
     .from(dailyProgress)
     .where(and(eq(dailyProgress.userId, param('userId')), eq(dailyProgress.date, param('date'))))
     .prepare(),
@@ -45,7 +47,7 @@ const progressOfDay = prepared((db) =>
 
 const totalsOfDay = prepared((db) =>
   db
-    .select()
+    .select({ track: dailyTotals.track, ...tallyColumns })
     .from(dailyTotals)
     .where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date'))))
     .prepare(),
@@ -81,15 +83,18 @@ export function readToday(ctx: MemberContext): Today {
 
   const items = addedChallenges(db)
     .all(key)
-    .map(({ challenge, membership, plan }): TodayItem => ({
-      ...plan,
+    .sort((a, b) => a.position - b.position)
+    .map(({ challenge, membership, position, weekdays, reminder }): TodayItem => ({
+      challengeId: challenge.id,
+      challenge: describeChallenge(challenge),
+      lapsed: statusAt(membership, now) === 'lapsed',
+      position,
+      weekdays,
+      reminder,
       ...describeProgress(
         progress.find(({ challengeId }) => challengeId === challenge.id),
         termsOn(challenge, date).goal,
       ),
-      challengeId: challenge.id,
-      challenge: describeChallenge(challenge),
-      lapsed: statusAt(membership, now) === 'lapsed',
     }));
   const isActive = (item: TodayItem): boolean => !item.lapsed && isRunning(item.challenge, date);
 

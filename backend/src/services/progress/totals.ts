@@ -10,9 +10,15 @@ export type TrackDay = { userId: string; track: string; date: Day };
 
 const writeTotal = rowWriter(dailyTotals, [dailyTotals.userId, dailyTotals.date, dailyTotals.track]);
 
+export const tallyColumns = {
+  health: dailyTotals.health,
+  logged: dailyTotals.logged,
+  meals: dailyTotals.meals,
+};
+
 const storedTotal = prepared((db) =>
   db
-    .select({ health: dailyTotals.health, logged: dailyTotals.logged, meals: dailyTotals.meals })
+    .select(tallyColumns)
     .from(dailyTotals)
     .where(
       and(
