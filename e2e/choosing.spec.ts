@@ -59,6 +59,9 @@ test('the picker suggests with reasons, searches, filters, previews, and pays at
   await inspect(page, 'picker');
   await button(page, 'Never suggest Daily run').click();
   await expect(button(page, 'Never suggest Daily run')).toBeHidden();
+  await button(page, 'Undo').click();
+  await button(page, 'Never suggest Daily run').click();
+  await expect(button(page, 'Never suggest Daily run')).toBeHidden();
 
   await field(page, 'Search challenges').fill('MARCH');
   await expect(page.getByRole('button', { name: /^Add .*(pages|listen|run)$/ })).toHaveCount(1);

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { barcodeScene, cameraBrowser } from './support/camera.ts';
@@ -16,8 +17,6 @@ import {
 import { inspect } from './support/inspect.ts';
 import { mockModel } from '../backend/test/support/model.ts';
 import { repsOf } from '../backend/test/support/poses.ts';
-
-import type { Page } from '@fitness/domain/schemas/fields';
 
 const METRES_A_DEGREE = 111_195;
 
@@ -153,9 +152,32 @@ cameraTest(
     await button(first, 'Save').click();
     await sees(first, '93.5 g · 187 kcal');
     await inspect(first, 'food');
+    await button(first, /^Oat bar/).click();
+    await field(first, 'Grams').fill('200');
+    await button(first, 'Save').click();
+    await sees(first, '200 g · 400 kcal');
 
     await sees(await scan(), '200 kcal per 100 g');
     expect(strangers).toEqual([]);
+  },
+);
+
+cameraTest(
+  'the scanner shows its picture; a typed food outlasts a look at it, and must be possible',
+  async ({ film, world }) => {
+    const page = await (await film(''))();
+    await signIn(page, await world.member());
+    await page.goto('/app/food');
+    for (const [label, value] of Object.entries({ Name: 'Soup', Grams: '10', 'Calories (kcal)': '900' }))
+      await field(page, label).fill(value);
+    await choice(page, 'Barcode').click();
+    await button(page, 'Scan with the camera').click();
+    await expect(page.locator('video')).toBeVisible();
+    await inspect(page, 'scanner');
+
+    await choice(page, 'Manual').click();
+    await button(page, 'Save').click();
+    await sees(page, /^That weight is too little/);
   },
 );
 

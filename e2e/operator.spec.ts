@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import {
@@ -15,9 +16,8 @@ import {
   tick,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
+import { holdUnsentCodes } from '../backend/src/services/rewards/holds.ts';
 import type { World } from '../backend/test/support/world.ts';
-
-import type { Page } from '@fitness/domain/schemas/fields';
 
 async function openAdmin(page: Page, world: World, section?: string) {
   await signIn(page, await world.operator());
@@ -55,13 +55,54 @@ test('the queue shows fraud signals, sends in one tap, acts on many and replaces
   await inspect(page, 'bulk');
   await confirm(page, 'Close');
 
+  await reader.reveal(first);
   await reader.call('POST /redemptions/:id/report', { params: first, body: { problem: 'Empty card' } });
   await choice(page, /^Problems/).click();
+  await sees(page, 'Code first shown');
+  await inspect(page, 'problem');
   await button(page, 'Replace code').click();
   await inspect(page, 'replace');
   await confirm(page, 'Send');
   await sees(page, 'No requests match');
   expect(await reader.reveal(first)).toMatchObject({ code: 'CODE-3' });
+  expect((await (await world.operator()).call('GET /admin/figures')).faceValues).toMatchObject([
+    { delivered: 1500 },
+  ]);
+});
+
+test('a double tap on Send code pays one member', async ({ page, world }) => {
+  const card = await world.pool('CODE-1\nCODE-2', { coinCost: 10 });
+  for (const displayName of ['walker', 'reader'])
+    await (await world.member({ displayName, coins: 10 })).redeem(card);
+  await openAdmin(page, world);
+  const send = page.getByRole('button', { name: 'Send code' });
+  await expect(send).toHaveCount(2);
+  // Taps the moment that the next card arrives, however slow the machine.
+  const secondTap = page.waitForFunction(() => {
+    const buttons = document.querySelectorAll<HTMLElement>('[aria-label="Send code"]');
+    if (buttons.length === 1) buttons[0]!.click();
+    return buttons.length === 1;
+  });
+  await send.first().click();
+  await secondTap;
+
+  await sees(page, 'Sent Coffee card for walker');
+  await expect(send).toBeEnabled();
+  expect((await (await world.operator()).call('GET /admin/figures')).pending).toBe(1);
+});
+
+test('after a restore, the queue leads to each held batch', async ({ page, world }) => {
+  await world.pool('CODE-1');
+  await world.runtime.write(holdUnsentCodes);
+  await openAdmin(page, world);
+  await sees(page, /^A backup was restored/);
+  await inspect(page, 'restored');
+  await button(page, 'Review Coffee card').click();
+  await sees(page, 'On hold');
+  await inspect(page, 'held');
+  await button(page, 'Confirm unsent').click();
+  await confirm(page, 'Confirm unsent');
+  await sees(page, '1 in stock');
 });
 
 test('a reward is created, pictured, restocked and archived', async ({ page, world }) => {

@@ -9,6 +9,7 @@ import {
   test,
   text,
 } from './support/fixtures.ts';
+import { inspect } from './support/inspect.ts';
 
 test('long outage: five 500s and a restart, and the log waits throughout and is saved once', async ({
   page,
@@ -81,4 +82,42 @@ test('offline, redeeming says so, and a write that is later refused is dropped w
   await expect(text(page, 'Not saved: Add Twenty pages. Join this community first.')).toBeVisible();
   await openTab(page, 'Today');
   await expect(button(page, /Twenty pages/)).toBeHidden();
+});
+
+test('failing lists say so, and no trace of a failure outlasts a restart', async ({ page, world }) => {
+  await world.reward();
+  await signIn(page, await world.member());
+  await page.goto('/app/rewards');
+  await sees(page, 'Coffee card');
+  await page.route(/\/(rewards|challenges(\/suggested)?)(\?|$)/, (route) =>
+    route.request().isNavigationRequest() ? route.fallback() : route.fulfill({ status: 500 }),
+  );
+  await page.goto('/app/add');
+  await sees(page, "That didn't load");
+  await inspect(page, 'picker-failing');
+  await page.goto('/app/rewards');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await inspect(page, 'catalog-failing');
+
+  await page.unrouteAll();
+  await goOffline(page);
+  await page.reload();
+  await sees(page, 'Coffee card');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await inspect(page, 'catalog-offline');
+});
+
+test('a log that the device cannot store is reported, and stays in its field', async ({ page, world }) => {
+  const member = await world.member();
+  await member.take(await world.challenge());
+  await signIn(page, member);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await logPages(page, '7');
+
+  await sees(page, /^Not saved: 7 pages. This device could not store it/);
+  await expect(page.getByLabel('Add pages')).toHaveValue('7');
 });

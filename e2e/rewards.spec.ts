@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   button,
   choice,
@@ -15,7 +17,6 @@ import {
 import { inspect } from './support/inspect.ts';
 
 import { shiftDay } from '@fitness/domain/rules/days';
-import type { Page } from '@fitness/domain/schemas/fields';
 
 async function openReward(page: Page, name: string) {
   await openTab(page, 'Rewards');
@@ -121,6 +122,9 @@ test('an item asks for an address, a changed price is shown again, and cancellin
   await confirm(page, 'Redeem');
   await sees(page, 'Enter your name and full address');
   await field(page, 'Delivery address').fill('12 Sample Street\nSampletown');
+  await confirm(page, 'Close');
+  await inspect(page, 'keep-editing');
+  await confirm(page, 'Keep editing');
   await (
     await world.operator()
   ).call('PATCH /admin/rewards/:id', { params: bottle, body: { coinCost: 120 } });

@@ -91,7 +91,7 @@ test('a creator publishes a paid community; a member buys, adds, completes and r
   await choice(phone, 'Questions').click();
   await field(phone, 'Your question').fill('Which chapter?');
   await button(phone, 'Send').click();
-  await choice(page, 'Questions').click();
+  await choice(page, 'Questions (1)').click();
   await button(page, 'Upvote').click();
   await phone.context().setOffline(true);
   await sees(phone, 'Offline');
@@ -133,6 +133,7 @@ test('check 8: past the limit, the coach offers an upgrade and sends no request'
   await confirm(page, 'Upgrade');
   expect(posts).toEqual([]);
   await button(page, 'Get Pro').click();
+  await confirm(page, 'Buy');
   await button(page, 'Restore purchases').click();
   await sees(page, 'Your purchases are up to date');
   await inspect(page, 'paywall');

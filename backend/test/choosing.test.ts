@@ -242,3 +242,17 @@ test('adding, removing, swapping, undoing and logging, in any order and repeated
     { seed: 4, numRuns: 30 },
   );
 });
+
+test('a goal is found by its figure, and an easy copy of an added challenge is not suggested', async () => {
+  const world = await testWorld();
+  const member = await world.member();
+  await member.take(await world.challenge({ title: 'Long walk', kind: 'steps', goal: 8000 }));
+  await world.challenge({ title: 'Short walk', kind: 'steps', goal: 5000 });
+  await world.challenge({ title: 'Longer walk', kind: 'steps', goal: 9000 });
+  await world.history(member, 'steps', [8500, 9500, 8500, 9500, 8500, 9500]);
+
+  expect((await member.call('GET /challenges', { query: { q: '8,000 steps' } })).items).toMatchObject([
+    { title: 'Long walk' },
+  ]);
+  expect((await member.call('GET /challenges/suggested')).items).toMatchObject([{ title: 'Longer walk' }]);
+});

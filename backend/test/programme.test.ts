@@ -116,3 +116,20 @@ test('an estimate needs three days that paid, and counts the idle days since the
     10,
   ]);
 });
+
+test('the catalog shows each change at once, and codes as they age', async () => {
+  const world = await testWorld();
+  const [member, operator] = [await world.member({ coins: 100 }), await world.operator()];
+  const shown = async () =>
+    (await member.call('GET /rewards')).items.map(({ stock, coinCost }) => [stock, coinCost]);
+  expect(await shown()).toEqual([]);
+
+  const card = await world.pool('code,expiry\nTEST-1,2027-03-17\nTEST-2,2027-03-17');
+  expect(await shown()).toEqual([[2, 100]]);
+  await member.redeem(card);
+  expect(await shown()).toEqual([[1, 100]]);
+  await operator.call('PATCH /admin/rewards/:id', { params: card, body: { coinCost: 90 } });
+  expect(await shown()).toEqual([[1, 90]]);
+  world.clock.advanceDays(1);
+  expect(await shown()).toEqual([[0, 90]]);
+});

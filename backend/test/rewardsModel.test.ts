@@ -41,6 +41,7 @@ test('any mix of earning, redeeming, deciding, importing and repeating agrees wi
       const requests: { id: string; clientId: string; who: number; day: number; status: string }[] = [];
 
       for (const [turn, { action, choice }] of steps.entries()) {
+        expect((await operator.call('GET /rewards')).items).toMatchObject([{ stock: model.stock }]);
         const who = choice % 2;
         const target = requests[choice % requests.length];
         if (turn % 30 === 5) {

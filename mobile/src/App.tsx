@@ -1,8 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { AppState, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AccountScope } from './components/shell/AccountScope';
@@ -22,35 +20,21 @@ host.keepAppForOffline();
 recorder.open().catch(() => recorder.pause());
 loadTokens().catch(() => signInStore.setState({ tokens: null }));
 
-const paperTheme = {
-  ...MD3LightTheme,
-  colors: {
-    ...MD3LightTheme.colors,
-    primary: colors.brand,
-    error: colors.danger,
-    background: colors.card,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.muted,
-  },
-};
-
 export function App(): ReactElement {
   const tokens = signInStore((state) => state.tokens);
   return (
-    <GestureHandlerRootView style={styles.column}>
+    <View style={styles.column}>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
-          <CrashBoundary>
-            {tokens !== undefined && (
-              <AccountScope key={tokens?.userId} userId={tokens?.userId}>
-                {tokens ? <SignedInApp /> : <RootStack user={null} />}
-              </AccountScope>
-            )}
-          </CrashBoundary>
-          <Toasts />
-        </PaperProvider>
+        <CrashBoundary>
+          {tokens !== undefined && (
+            <AccountScope key={tokens?.userId} userId={tokens?.userId}>
+              {tokens ? <SignedInApp /> : <RootStack user={null} />}
+            </AccountScope>
+          )}
+        </CrashBoundary>
+        <Toasts />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -3,12 +3,13 @@ import { readChallenge } from '../services/challenges/describe.ts';
 import { createChallenge, editChallenge, endChallenge } from '../services/challenges/editing.ts';
 import { listChallenges } from '../services/challenges/listing.ts';
 import { finishRateOf } from '../services/challenges/review.ts';
-import { dismissSuggestion, listSuggestions } from '../services/challenges/suggesting.ts';
+import { dismissSuggestion, listSuggestions, undoDismissal } from '../services/challenges/suggesting.ts';
 
 export function challengeRoutes(route: Router): void {
   route.read('GET /challenges', (ctx, { query }) => listChallenges(ctx, query));
   route.read('GET /challenges/suggested', (ctx, { query }) => listSuggestions(ctx, query.communityId));
   route.write('PUT /challenges/:id/dismissal', (ctx, { params }) => dismissSuggestion(ctx, params.id));
+  route.write('DELETE /challenges/:id/dismissal', (ctx, { params }) => undoDismissal(ctx, params.id));
   route.read('GET /challenges/:id', (ctx, { params }) => {
     const challenge = readChallenge(ctx, params.id);
     return { ...challenge, finishRate: finishRateOf(ctx, challenge) };

@@ -32,8 +32,10 @@ export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LO
     'code_fingerprint',
     (sealed: Buffer) => sealCode(vault, openCode(vault, sealed)).fingerprint,
   );
-  sqlite.function('searchable_text', (title: string, kind: Kind, communityName: string) =>
-    searchableText({ title, kind, communityName }),
+  sqlite.function(
+    'searchable_text',
+    (title: string, kind: Kind, goal: number, unit: string, communityName: string) =>
+      searchableText({ title, kind, goal, unit, communityName }),
   );
   sqlite.function('seal', (text: string) => vault.seal(text));
   const db = drizzle(sqlite, { casing: 'snake_case' });

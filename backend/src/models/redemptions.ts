@@ -39,6 +39,7 @@ export const redemptions = sqliteTable(
     sealedAddress: blob({ mode: 'buffer' }),
     codesSent: integer().notNull().default(0),
     expiresOn: text(),
+    revealedAt: text(),
     usedAt: text(),
     problem: text(),
     reportedAt: text(),

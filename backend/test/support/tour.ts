@@ -107,6 +107,7 @@ async function choosing({ as, now, member, creator, operator, communityId }: Tou
   await call('POST /me/challenges/:challengeId/swap', { params: pick, body: { to: hard.id } });
   await call('DELETE /me/challenges/:challengeId', { params: { challengeId: hard.id } });
   await call('PUT /challenges/:id/dismissal', { params: hard });
+  await call('DELETE /challenges/:id/dismissal', { params: hard });
 
   await owner('GET /communities/:id/figures', { params });
   await owner('PATCH /challenges/:id', { params: hard, body: { goal: 12 } });

@@ -18,9 +18,11 @@ export function trackingOf(kind: Kind): 'automatic' | 'manual' {
 export function searchableText({
   title,
   kind,
+  goal,
+  unit,
   communityName,
-}: Pick<Challenge, 'title' | 'kind' | 'communityName'>): string {
-  return wordsOf(`${title} ${kind} ${communityName}`).join(' ');
+}: Pick<Challenge, 'title' | 'kind' | 'goal' | 'unit' | 'communityName'>): string {
+  return wordsOf(`${title} ${kind} ${goal} ${unit} ${communityName}`).join(' ');
 }
 
 const endOf = ({ endDate }: Challenge): number => Date.parse(endDate ?? '9999-12-31');

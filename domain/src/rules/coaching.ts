@@ -8,7 +8,7 @@ export const MEDICAL_REPLY =
 
 const MEDICAL = new RegExp(
   `\\b(${[
-    'pain(s|ful|killers?)?',
+    '(?<!(?<!there )\\b(is|s|such|what) a )pain(s|ful|killers?)?',
     'hurt(s|ing)?',
     '\\w*aches?',
     'injur\\w+',
@@ -22,6 +22,11 @@ const MEDICAL = new RegExp(
     'faint(ed|ing)?',
     'nause\\w+',
     'vomit\\w*',
+    'thr[oe]w(s|n|ing)? up',
+    'diarrh\\w+',
+    'pass(ed|ing) out',
+    '\\d* ?(mg|mcg|milligrams?)',
+    'advil|tylenol|ozempic|steroids?|tablets',
     'fever',
     'rash',
     'infect\\w+',

@@ -6,7 +6,7 @@ import type { Challenge } from '../schemas/challenges.ts';
 import type { Habits, Today, TodayItem } from '../schemas/progress.ts';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const COMFORTABLE_TRACKS = 6;
+const COMFORTABLE_COUNT = 6;
 const COMFORTABLE_STRETCHES = 2;
 const ENDING_SOON_DAYS = 7;
 const CHANGE_SHOWN_DAYS = 3;
@@ -49,7 +49,7 @@ export function planOfDay({ challenges, date, coinCap }: Today, habits: Habits |
     overlaps: tracks
       .map((track) => due.filter((challenge) => trackOf(challenge) === track))
       .filter((group) => group.length > 1),
-    overloaded: tracks.length > COMFORTABLE_TRACKS || stretches.length > COMFORTABLE_STRETCHES,
+    overloaded: due.length > COMFORTABLE_COUNT || stretches.length > COMFORTABLE_STRETCHES,
     emptyWeekdays:
       challenges.length === 0
         ? []

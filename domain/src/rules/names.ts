@@ -10,3 +10,8 @@ export function comparisonKey(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Stands until onboarding. The end of an id is its random part. */
+export function placeholderName(userId: string): string {
+  return `member_${userId.slice(-10)}`;
+}

@@ -19,6 +19,12 @@ export function portionOf(product: Omit<Product, 'code' | 'name' | 'addedBy'>, g
   };
 }
 
+export function resized(food: Nutrients & { grams: number }, grams: number): Nutrients {
+  return Object.fromEntries(
+    NUTRIENTS.map((name) => [name, Math.round((food[name] * grams * 100) / food.grams) / 100]),
+  ) as Nutrients;
+}
+
 export function sumNutrients(foods: readonly Nutrients[]): Nutrients {
   return Object.fromEntries(
     NUTRIENTS.map((name) => [name, toTenths(foods.reduce((sum, food) => sum + food[name], 0))]),

@@ -107,7 +107,13 @@ export function suggest<Item extends Candidate>(
   addedTracks: readonly string[],
   count: number,
 ): (Item & { reason: string })[] {
-  let pool = scored(candidates, chooser);
+  // An easy goal beside one that the member already has would ask nothing new of them.
+  let pool = scored(
+    candidates.filter(
+      (item) => !addedTracks.includes(trackOf(item)) || fitOf(item, chooser.habits).label !== 'easy',
+    ),
+    chooser,
+  );
   const tracks = [...addedTracks];
   const chosen: (Item & { reason: string })[] = [];
   const varied = ({ item, score }: (typeof pool)[number]): number =>

@@ -2,7 +2,16 @@ import type { Instant } from './days.ts';
 import type { Redemption } from '../schemas/rewards.ts';
 
 export interface Milestone {
-  step: 'requested' | 'sent' | 'rejected' | 'cancelled' | 'reported' | 'answered' | 'replaced' | 'used';
+  step:
+    | 'requested'
+    | 'sent'
+    | 'rejected'
+    | 'cancelled'
+    | 'reported'
+    | 'answered'
+    | 'replaced'
+    | 'revealed'
+    | 'used';
   at: Instant;
 }
 
@@ -22,6 +31,7 @@ export function timelineOf(request: Redemption): Milestone[] {
     ['reported', request.reportedAt],
     ['answered', request.answer === null ? null : request.answeredAt],
     ['replaced', request.replacedAt],
+    ['revealed', request.revealedAt],
     ['used', request.usedAt],
   ];
   return steps

@@ -88,6 +88,7 @@ export const challengeEndpoints = {
     response: pageOf(suggestion),
   },
   'PUT /challenges/:id/dismissal': { summary: 'Never suggest this one again' },
+  'DELETE /challenges/:id/dismissal': { summary: 'Let it be suggested again' },
   'GET /challenges/:id': {
     summary: 'One challenge',
     response: challenge.extend({

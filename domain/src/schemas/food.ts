@@ -43,17 +43,20 @@ export type FoodLine = z.infer<typeof foodLine>;
 const foodEntry = foodLine.extend({ id, userId: id });
 export type FoodEntry = z.infer<typeof foodEntry>;
 
+// Pure fat has about 900.
+export const MAX_KCAL_PER_100G = 950;
+
 export const productValues = z.object({
   name: line(1, 100),
-  // Pure fat has about 900.
-  kcalPer100g: upTo(950),
+
+  kcalPer100g: upTo(MAX_KCAL_PER_100G),
   proteinPer100g: upTo(100),
   carbsPer100g: upTo(100),
   fatPer100g: upTo(100),
 });
 
 // Labels round each figure, so a true one can add up to a little over 100.
-const MAX_MACRO_GRAMS = 110;
+export const MAX_MACRO_GRAMS = 110;
 export const productInput = productValues.refine(
   (values) => values.proteinPer100g + values.carbsPer100g + values.fatPer100g <= MAX_MACRO_GRAMS,
   {

@@ -49,7 +49,13 @@ const figures = z.object({
   coinsOutstanding: z.number(),
   pending: z.number(),
   problems: z.number(),
-  faceValues: z.array(z.object({ currency: z.string(), pending: z.number(), delivered: z.number() })),
+  faceValues: z.array(
+    z.object({
+      currency: z.string(),
+      pending: z.number(),
+      delivered: z.number().describe('A replacement code counts again'),
+    }),
+  ),
   lowStock: z.array(z.object({ id, title: z.string(), stock: z.number() })),
   medianMinutesToFulfil: z.number().nullable().describe('Over the last 30 days'),
 });

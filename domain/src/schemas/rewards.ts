@@ -45,6 +45,7 @@ export const redemption = z.object({
   cancelled: z.boolean().describe('The member rejected it'),
   codesSent: z.number().describe('Above 1 after a replacement'),
   expiresOn: day.nullable().describe("The code's last valid day"),
+  revealedAt: instant.nullable().describe('When the member first saw the current code'),
   usedAt: instant.nullable(),
   problem: z.string().nullable().describe("The member's report that it doesn't work"),
   reportedAt: instant.nullable(),

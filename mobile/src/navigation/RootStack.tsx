@@ -2,7 +2,7 @@ import type { User } from '@fitness/domain/schemas/accounts';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { IconButton } from '../components/ui/IconButton';
 import { t } from '../i18n';
@@ -11,6 +11,8 @@ import { linking, PAGE_NAMES, PAGES, type RootRoutes } from './routes';
 import { framed } from './ScreenFrame';
 import { Tabs } from './Tabs';
 import { titleBar } from './titleBar';
+import { SignInScreen } from '../screens/accounts/SignInScreen';
+import { useReducedMotion } from '../theme/motion';
 import { colors } from '../theme/tokens';
 
 type Props = { user: User | null };
@@ -30,6 +32,7 @@ const theme = {
 
 /** Registers only the screens that the sign-in state and the role allow. */
 export function RootStack({ user }: Props): ReactElement {
+  const still = useReducedMotion();
   const [isNewcomer] = useState(user?.onboarded === false);
   return (
     <NavigationContainer
@@ -43,6 +46,7 @@ export function RootStack({ user }: Props): ReactElement {
         screenOptions={{
           ...titleBar,
           cardStyle: { flex: 1 },
+          ...(still && { animation: 'none' }),
           headerLeft: ({ onPress }) => (
             <IconButton
               icon="chevron-back"
@@ -56,8 +60,8 @@ export function RootStack({ user }: Props): ReactElement {
       >
         {!user && (
           <Stack.Group screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="SignIn" component={screenNamed('SignInScreen')} />
-            <Stack.Screen name="SignUp" component={screenNamed('SignInScreen')} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="SignUp" component={SignInScreen} />
             <Stack.Screen
               name="Reset"
               component={screenNamed('ResetScreen')}
@@ -82,7 +86,7 @@ export function RootStack({ user }: Props): ReactElement {
                 <Stack.Screen
                   key={name}
                   name={name}
-                  component={screenNamed(`${name}Screen`)}
+                  component={screenNamed(`${name}Screen`) as ComponentType}
                   options={{ title: PAGES[name].title }}
                 />
               ),

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { LevelWatch } from './LevelWatch';
+import { loadScreensSoon } from './loadScreen';
 import { RootStack } from './RootStack';
-import { Celebrations } from '../components/progress/Celebrations';
 import { Background } from '../components/shell/Background';
 import { Screen } from '../components/ui/Screen';
 import { Unloaded } from '../components/ui/Unloaded';
@@ -9,6 +10,8 @@ import { useProfile } from '../hooks/accounts/useProfile';
 
 export function SignedInApp(): ReactElement {
   const profile = useProfile();
+  const isShown = profile.data !== undefined;
+  useEffect(() => (isShown ? loadScreensSoon() : undefined), [isShown]);
   if (!profile.data)
     return (
       <Screen untitled>
@@ -19,7 +22,7 @@ export function SignedInApp(): ReactElement {
     <>
       <RootStack user={profile.data} />
       <Background />
-      <Celebrations level={profile.data.level} />
+      <LevelWatch level={profile.data.level} />
     </>
   );
 }

@@ -5,7 +5,7 @@ export { CodesScreen } from './admin/CodesScreen';
 export { RewardEditorScreen } from './admin/RewardEditorScreen';
 export { OnboardingScreen } from './accounts/OnboardingScreen';
 export { ProfileScreen } from './accounts/ProfileScreen';
-export { SignInScreen } from './accounts/SignInScreen';
+export { LevelUpSheet } from '../components/progress/LevelUpSheet';
 export { ChallengeScreen } from './challenges/ChallengeScreen';
 export { CommunitiesScreen } from './communities/CommunitiesScreen';
 export { CommunityScreen } from './communities/CommunityScreen';

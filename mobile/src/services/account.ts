@@ -102,6 +102,18 @@ export function openAccount(userId: string | undefined): Account {
         storage: storageWhileSignedIn(userId),
         key: `cache:${userId}`,
         throttleTime: 100,
+        // A failure belongs to its moment, and JSON would keep it without its message.
+        serialize: (cache) =>
+          JSON.stringify({
+            ...cache,
+            clientState: {
+              mutations: [],
+              queries: cache.clientState.queries.map((query) => ({
+                ...query,
+                state: { ...query.state, status: 'success', error: null },
+              })),
+            },
+          }),
       }),
       maxAge: Infinity,
       buster: CACHE_FORMAT,
@@ -109,7 +121,6 @@ export function openAccount(userId: string | undefined): Account {
         shouldDehydrateQuery: ({ queryKey, state }) =>
           state.data !== undefined &&
           (KEPT_OFFLINE.includes(queryKey[0] as Route) || queryKey.at(-1) === WHOLE_LIST),
-        shouldDehydrateMutation: () => false,
       },
     },
   };

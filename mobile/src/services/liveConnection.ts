@@ -5,7 +5,7 @@ import {
   type Room,
   type ServerMessage,
 } from '@fitness/domain/rules/liveRoom';
-import type { ClientMessage } from '@fitness/domain/schemas/live';
+import { clientMessage, type ClientMessage } from '@fitness/domain/schemas/live';
 
 import { backoffMs } from './backoff';
 import { SERVER_URL } from '../config/server';
@@ -23,14 +23,15 @@ export interface LiveView {
 }
 
 export interface LiveConnection {
-  /** False where the connection is down. */
-  send(message: ClientMessage): boolean;
+  /** Resolves to whether the room took it. */
+  send(message: ClientMessage): Promise<boolean>;
   close(): void;
 }
 
 export const CONNECTING: LiveView = { room: EMPTY_ROOM, clockOffset: 0, status: 'connecting' };
 
 const LONGEST_RETRY_MS = 15_000;
+const ECHO_WAIT_MS = 5000;
 
 /** Stays in a room, reconnecting with backoff. Each connection starts with the room's current state. */
 export function connectLive(channel: string, onChange: (view: LiveView) => void): LiveConnection {
@@ -39,9 +40,16 @@ export function connectLive(channel: string, onChange: (view: LiveView) => void)
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
+  let awaited: { message: ClientMessage; settle: (taken: boolean) => void } | undefined;
   const update = (change: Partial<LiveView>): void => onChange((view = { ...view, ...change }));
 
   function receive(message: ServerMessage): void {
+    const isEcho =
+      awaited &&
+      Object.entries(clientMessage.safeParse(awaited.message).data ?? {}).every(
+        ([name, value]) => Reflect.get(message, name) === value,
+      );
+    if (isEcho || message.type === 'refusal') awaited?.settle(message.type !== 'refusal');
     if (message.type === 'refusal') return announce('error', message.detail);
     if (message.type !== 'state') return update({ room: applyRoomEvent(view.room, message) });
     failures = 0;
@@ -57,6 +65,7 @@ export function connectLive(channel: string, onChange: (view: LiveView) => void)
       socket.send(JSON.stringify({ type: 'join', token: signInStore.getState().tokens?.accessToken }));
     socket.onmessage = ({ data }) => receive(JSON.parse(String(data)) as ServerMessage);
     socket.onclose = ({ code, reason }) => {
+      awaited?.settle(false);
       if (closed) return;
       if (code === CLOSE_CODES.refused) return update({ status: 'refused', reason });
       update({ status: 'offline' });
@@ -71,9 +80,15 @@ export function connectLive(channel: string, onChange: (view: LiveView) => void)
 
   open();
   return {
-    send(message) {
-      if (view.status === 'open') socket.send(JSON.stringify(message));
-      return view.status === 'open';
+    async send(message) {
+      if (view.status !== 'open' || awaited) return false;
+      socket.send(JSON.stringify(message));
+      const taken = await new Promise<boolean>((settle) => {
+        awaited = { message, settle };
+        setTimeout(settle, ECHO_WAIT_MS, false);
+      });
+      awaited = undefined;
+      return taken;
     },
     close() {
       closed = true;

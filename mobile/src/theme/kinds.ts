@@ -23,7 +23,7 @@ export const categoryLooks: Record<Category, { icon: IconName; accent: Accent }>
   food: { icon: 'cafe', accent: 'orange' },
   shopping: { icon: 'bag-handle', accent: 'blue' },
   books: { icon: 'book', accent: 'violet' },
-  gear: { icon: 'shirt', accent: 'cyan' },
+  gear: { icon: 'cube', accent: 'cyan' },
   giving: { icon: 'heart', accent: 'red' },
   other: { icon: 'gift', accent: 'indigo' },
 };

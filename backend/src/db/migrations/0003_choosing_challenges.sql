@@ -56,7 +56,7 @@ CREATE TRIGGER challenge_search_follows AFTER UPDATE OF search_text ON challenge
   INSERT OR REPLACE INTO challenge_search (rowid, words, facets)
   SELECT new.seq, new.search_text, new.kind || iif(price_tier = 'free', ' free', ' paid') FROM communities WHERE id = new.community_id;
 END;--> statement-breakpoint
-UPDATE challenges SET seq = challenges.rowid, search_text = searchable_text(title, kind, communities.name)
+UPDATE challenges SET seq = challenges.rowid, search_text = searchable_text(title, kind, goal, unit, communities.name)
 FROM communities WHERE communities.id = community_id;--> statement-breakpoint
 UPDATE picks SET position = ordered.place
 FROM (SELECT rowid AS row, row_number() OVER (PARTITION BY user_id ORDER BY at) AS place FROM picks) AS ordered

@@ -1,4 +1,4 @@
-import { comparisonKey } from '@fitness/domain/rules/names';
+import { comparisonKey, placeholderName } from '@fitness/domain/rules/names';
 import type { TokenPair } from '@fitness/domain/schemas/accounts';
 import type { Body } from '@fitness/domain/schemas/api';
 
@@ -17,8 +17,7 @@ export function createAccount(
   if (findByEmail(ctx, account.email))
     throw clash('email_taken', { field: 'email', message: 'That email already has an account.' });
   const id = newId();
-  // Stands until onboarding; the end of an id is its random part.
-  const displayName = `member_${id.slice(-10)}`;
+  const displayName = placeholderName(id);
   ctx.db
     .insert(users)
     .values({

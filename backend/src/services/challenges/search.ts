@@ -23,9 +23,9 @@ const SORT_KEYS = {
   ending: sql`ifnull(end_date, '9999')`,
 };
 
-/** Call it after changing a community's name or price, or any of its challenges' titles or kinds. */
+/** Call it after changing a community's name or price, or any of its challenges' titles, kinds or goals. */
 export function reindexChallenges({ db }: Context, filter: SQL): void {
-  db.run(sql`update challenges set search_text = searchable_text(title, kind, communities.name)
+  db.run(sql`update challenges set search_text = searchable_text(title, kind, goal, unit, communities.name)
     from communities where communities.id = community_id and ${filter}`);
 }
 

@@ -79,3 +79,9 @@ export function dismissSuggestion(ctx: MemberContext, id: string): void {
     .onConflictDoNothing()
     .run();
 }
+
+export function undoDismissal({ db, userId }: MemberContext, id: string): void {
+  db.delete(dismissals)
+    .where(and(eq(dismissals.userId, userId), eq(dismissals.challengeId, id)))
+    .run();
+}

@@ -53,6 +53,7 @@ export function replaceCode(
     ...sendCode(ctx, request, body),
     ...news(ctx),
     note: body.note,
+    revealedAt: null,
     usedAt: null,
     replacedAt: ctx.now,
     answeredAt: request.reportedAt && (request.answeredAt ?? ctx.now),

@@ -35,7 +35,7 @@ export function readFigures(ctx: Context): ProgrammeFigures {
     faceValues: db.all(sql`
       select currency,
         total(face_cents) filter (where status = 'pending') as pending,
-        total(face_cents) filter (where status = 'fulfilled') as delivered
+        total(face_cents * max(codes_sent, 1)) filter (where status = 'fulfilled') as delivered
       from redemptions where face_cents is not null and status != 'rejected' group by currency order by currency`),
     lowStock: db
       .select({ id: rewards.id, title: rewards.title, stock: stockOnHand })

@@ -44,6 +44,7 @@ export function cancelOwnRequest(ctx: MemberContext, id: string): Redemption {
 export function revealCode(ctx: MemberContext, id: string): RevealedCode {
   const request = loadRequest(ctx, id, ctx.userId);
   recordAction(ctx, 'revealed', { subject: request.title });
+  updateRequest(ctx, request, { revealedAt: request.revealedAt ?? ctx.now });
   return openSentCode(ctx, request);
 }
 

@@ -15,6 +15,7 @@ import { Failure } from '../ui/Failure';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
 
 type Props = { recording: Recording; finish: ReturnType<typeof useFinishRecording> };
 
@@ -29,6 +30,11 @@ export function LiveRecording({ recording, finish }: Props): ReactElement {
   return (
     <>
       <Screen>
+        <Text variant="heading" centred>
+          {t(isPaused ? 'tracker.pausedAs' : 'tracker.recordingAs', {
+            type: t(`tracker.types.${recording.type}`),
+          })}
+        </Text>
         <RouteFigures route={recording.route} seconds={secondsOf(recording, now)} />
         {note && !isPaused && <Notice accent="amber" icon="navigate" text={note} />}
         {isPaused && (

@@ -25,12 +25,12 @@ const EMPTY = { code: '', pin: '', link: '', expiresOn: '', note: '' };
 
 /** Fulfils a pending request by hand, or replaces a sent code. */
 export function CodeSheet({
-  request: { id, title, kind, status, delivery, codesSent },
+  request: { id, title, memberName, kind, status, delivery, codesSent },
   onClose,
 }: Props): ReactElement {
   const fulfil = useDecision('POST /admin/redemptions/:id/fulfil');
   const replace = useDecision('POST /admin/redemptions/:id/replace');
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(FORM), defaultValues: EMPTY });
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(FORM), defaultValues: EMPTY });
   const isPending = status === 'pending';
   const fields =
     kind === 'item' && isPending
@@ -43,7 +43,8 @@ export function CodeSheet({
   );
   return (
     <ConfirmSheet
-      title={title}
+      title={t('admin.queue.forMember', { title, name: memberName })}
+      unsaved={formState.isDirty}
       action={t('admin.queue.send')}
       status={isPending ? fulfil : replace}
       onConfirm={() => submit()}

@@ -6,11 +6,13 @@ import { BulkDock } from './BulkDock';
 import { RequestCard } from './RequestCard';
 import { useFigures, useQueue } from '../../hooks/rewards/useOperator';
 import { useDebounced } from '../../hooks/useDebounced';
+import { useJustShifted } from '../../hooks/useJustShifted';
 import { t } from '../../i18n';
 import { Blank } from '../ui/Blank';
 import { ChipRow } from '../ui/ChipRow';
 import { Choices } from '../ui/Choices';
 import { FigureCard } from '../ui/FigureCard';
+import { Notice } from '../ui/Notice';
 import { PagedList } from '../ui/PagedList';
 import { Row } from '../ui/Row';
 import { SearchField } from '../ui/SearchField';
@@ -21,6 +23,7 @@ export function QueueList({ children }: PropsWithChildren): ReactElement {
   const [ticked, setTicked] = useState<string[]>([]);
   const queue = useQueue(view, useDebounced(search));
   const figures = useFigures().data;
+  const hasMoved = useJustShifted(queue.data);
   // Only what is on show can be acted on.
   const selected = queue.data?.filter(({ id, status }) => status === 'pending' && ticked.includes(id)) ?? [];
   const labelOf = (value: QueueView): string =>
@@ -34,6 +37,7 @@ export function QueueList({ children }: PropsWithChildren): ReactElement {
           <RequestCard
             request={request}
             selected={ticked.includes(request.id)}
+            hasMoved={hasMoved}
             onSelect={() => setTicked(toggled(ticked, request.id).slice(0, MAX_BULK))}
           />
         )}
@@ -50,6 +54,7 @@ export function QueueList({ children }: PropsWithChildren): ReactElement {
         }
       >
         {children}
+        {figures?.paused && <Notice accent="amber" icon="pause-circle" text={t('admin.queue.paused')} />}
         {figures && (
           <Row>
             <FigureCard

@@ -12,14 +12,15 @@ import { IconButton } from '../ui/IconButton';
 import { PromptSheet } from '../ui/PromptSheet';
 import { Row } from '../ui/Row';
 
-type Props = { request: QueuedRequest };
+type Props = { request: QueuedRequest; hasMoved: boolean };
 
-export function RequestActions({ request }: Props): ReactElement | null {
+export function RequestActions({ request, hasMoved }: Props): ReactElement | null {
   const [sheet, setSheet] = useState<'code' | 'reject' | 'answer'>();
   const fulfil = useDecision('POST /admin/redemptions/:id/fulfil');
   const reject = useDecision('POST /admin/redemptions/:id/reject');
   const answer = useDecision('POST /admin/redemptions/:id/answer');
-  const { id, title, status } = request;
+  const { id, status } = request;
+  const title = t('admin.queue.forMember', { title: request.title, name: request.memberName });
   const params = { id };
   const onClose = (): void => setSheet(undefined);
   const fromPool = status === 'pending' && request.delivery === 'pool' && !request.flags.includes('noCode');
@@ -41,7 +42,13 @@ export function RequestActions({ request }: Props): ReactElement | null {
           <Button grow look="soft" label={t('admin.queue.answer')} onPress={() => setSheet('answer')} />
         )}
         {fromPool && (
-          <Button grow label={t('admin.queue.sendPooled')} busy={fulfil.isPending} onPress={sendPooled} />
+          <Button
+            grow
+            label={t('admin.queue.sendPooled')}
+            busy={fulfil.isPending}
+            disabled={hasMoved}
+            onPress={sendPooled}
+          />
         )}
         {fromPool && (
           <IconButton

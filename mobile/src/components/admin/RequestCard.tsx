@@ -8,6 +8,7 @@ import { RequestSignals } from './RequestSignals';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/dates';
 import { colors } from '../../theme/tokens';
+import { Timeline } from '../rewards/Timeline';
 import { Card } from '../ui/Card';
 import { CoinPill } from '../ui/CoinPill';
 import { IconButton } from '../ui/IconButton';
@@ -15,9 +16,9 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-type Props = { request: QueuedRequest; selected: boolean; onSelect: () => void };
+type Props = { request: QueuedRequest; selected: boolean; hasMoved: boolean; onSelect: () => void };
 
-export function RequestCard({ request, selected, onSelect }: Props): ReactElement {
+export function RequestCard({ request, selected, hasMoved, onSelect }: Props): ReactElement {
   const { title, memberName, status } = request;
   return (
     <Card>
@@ -39,6 +40,7 @@ export function RequestCard({ request, selected, onSelect }: Props): ReactElemen
         <CoinPill coins={request.coins} />
       </Row>
       <RequestSignals request={request} />
+      {status === 'fulfilled' && <Timeline redemption={request} />}
       {[request.address, request.note, request.reason].map(
         (text, index) =>
           text && (
@@ -54,7 +56,7 @@ export function RequestCard({ request, selected, onSelect }: Props): ReactElemen
           text={t('admin.queue.problem', { problem: request.problem ?? '' })}
         />
       )}
-      <RequestActions request={request} />
+      <RequestActions request={request} hasMoved={hasMoved} />
     </Card>
   );
 }

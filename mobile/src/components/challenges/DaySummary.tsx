@@ -28,7 +28,11 @@ export function DaySummary({ choosing: { today, habits }, brief }: Props): React
         group[0] &&
         t('choosing.day.overlap', {
           counted: countedIn(group[0]),
-          titles: group.map(({ title }) => title).join(' and '),
+          titles: group
+            .slice(0, -1)
+            .map(({ title }) => title)
+            .join(', '),
+          last: group.at(-1)?.title ?? '',
         }),
     ),
   ].flatMap((note) => note || []);

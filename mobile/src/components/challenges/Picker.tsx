@@ -1,5 +1,6 @@
 import type { ChallengeFilter } from '@fitness/domain/rules/browsing';
 import type { Kind } from '@fitness/domain/rules/kinds';
+import { projectToday } from '@fitness/domain/rules/projection';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -10,7 +11,9 @@ import { DaySummary } from './DaySummary';
 import { FilterChips } from './FilterChips';
 import { StarterSet } from './StarterSet';
 import { Suggestions } from './Suggestions';
+import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
 import { useBrowsing, type Choosing } from '../../hooks/challenges/useChoosing';
+import { useStarterSet } from '../../hooks/challenges/useStarterSet';
 import { useOnline } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
 import { t } from '../../i18n';
@@ -30,10 +33,22 @@ export function Picker({ choosing, start: { communityId, kind, starter } }: Prop
   const online = useOnline();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<ChallengeFilter>({ communityId, kind, sort: 'fit' });
+  const starters = useStarterSet(starter && communityId, choosing);
+  const { add } = useChallengeActions();
   const q = useDebounced(search);
   const list = useBrowsing({ ...filter, q }, choosing);
-  const isNarrowed = q !== '' || Object.values({ ...filter, sort: undefined }).some(Boolean);
-  const toToday = (): void => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  const isFiltered =
+    q !== '' || Object.values({ ...filter, sort: undefined, communityId: undefined }).some(Boolean);
+  const isNarrowed = isFiltered || Boolean(filter.communityId);
+  const withStarters = projectToday(
+    choosing.today,
+    starters.ticked.map((challenge) => ({ type: 'add', challenge })),
+    new Date().toISOString(),
+  );
+  async function finish(): Promise<void> {
+    const stored = await Promise.all(starters.ticked.map((challenge) => add(challenge)));
+    if (stored.every(Boolean)) navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  }
 
   const isOwn = (challenge: Challenge): boolean =>
     choosing.joined?.some(({ id }) => id === challenge.communityId) ?? false;
@@ -55,7 +70,7 @@ export function Picker({ choosing, start: { communityId, kind, starter } }: Prop
           </View>
         )}
         blank={
-          isNarrowed ? (
+          isFiltered ? (
             <Blank icon="search-outline" title={t('choosing.noMatch')} help={t('choosing.noMatchHelp')}>
               <Button label={t('common.clearFilters')} onPress={clear} />
             </Blank>
@@ -64,9 +79,7 @@ export function Picker({ choosing, start: { communityId, kind, starter } }: Prop
           )
         }
       >
-        {starter && communityId && (
-          <StarterSet communityId={communityId} choosing={choosing} onAdded={toToday} />
-        )}
+        <StarterSet {...starters} />
         <SearchField label={t('choosing.search')} value={search} onChange={setSearch} />
         <FilterChips
           filter={filter}
@@ -77,8 +90,15 @@ export function Picker({ choosing, start: { communityId, kind, starter } }: Prop
         {online && !isNarrowed && filter.sort === 'fit' && <Suggestions choosing={choosing} />}
       </PagedList>
       <Dock>
-        <DaySummary brief choosing={choosing} />
-        <Button label={t('common.done')} onPress={toToday} />
+        <DaySummary brief choosing={{ ...choosing, today: withStarters }} />
+        <Button
+          label={
+            starters.ticked.length > 0
+              ? t('choosing.addStarter', { count: starters.ticked.length })
+              : t('common.done')
+          }
+          onPress={finish}
+        />
       </Dock>
     </>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ChallengeCard } from './ChallengeCard';
-import { useDismiss, useSuggestions, type Choosing } from '../../hooks/challenges/useChoosing';
+import { useDismissal, useSuggestions, type Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
+import { offerUndo } from '../../services/toasts';
 import { Failure } from '../ui/Failure';
 import { Text } from '../ui/Text';
 
@@ -12,19 +13,26 @@ const SHOWN = 3;
 
 export function Suggestions({ choosing }: Props): ReactElement | null {
   const items = useSuggestions().data?.items.slice(0, SHOWN) ?? [];
-  const dismiss = useDismiss();
+  const dismiss = useDismissal('PUT');
+  const restore = useDismissal('DELETE');
+  const dismissWithUndo = (params: { id: string }): void =>
+    dismiss.mutate(
+      { params },
+      { onSuccess: () => offerUndo(t('choosing.dismissed'), () => restore.mutate({ params })) },
+    );
   if (items.length === 0) return null;
   return (
     <>
       <Text variant="heading">{t('choosing.suggested')}</Text>
       <Failure of={dismiss} />
+      <Failure of={restore} />
       {items.map(({ reason, ...challenge }) => (
         <ChallengeCard
           key={challenge.id}
           challenge={challenge}
           choosing={choosing}
           reason={reason}
-          onDismiss={() => dismiss.mutate({ params: { id: challenge.id } })}
+          onDismiss={() => dismissWithUndo({ id: challenge.id })}
         />
       ))}
     </>

@@ -54,6 +54,7 @@ export function MembershipButton({ community, addedTitles }: Props): ReactElemen
           {addedTitles.length > 0 && (
             <Text>{t('communities.leaveLoses', { titles: addedTitles.join(', ') })}</Text>
           )}
+          {community.priceTier !== 'free' && <Text>{t('communities.leavePaid')}</Text>}
           <Text variant="note">{t('communities.leaveHelp')}</Text>
         </ConfirmSheet>
       )}

@@ -36,7 +36,7 @@ export function ChallengeForm({ communityId, today, challenge }: Props): ReactEl
   const end = useCreatorChange('DELETE /challenges/:id');
   const [clientId] = useState(randomUUID);
   const [ending, setEnding] = useState(false);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(CHALLENGE_FORM),
     defaultValues: challengeFormValues(challenge, today),
   });
@@ -44,11 +44,11 @@ export function ChallengeForm({ communityId, today, challenge }: Props): ReactEl
   const isFixed = Boolean(challenge?.participantCount);
 
   const leave = { onSuccess: () => navigation.goBack() };
-  const submit = handleSubmit((body) =>
-    challenge
-      ? edit.mutate({ params: { id: challenge.id }, body }, leave)
-      : create.mutate({ params: { id: communityId }, body: { ...body, clientId } }, leave),
-  );
+  const submit = handleSubmit((body) => {
+    if (body.endDate && body.endDate < today) setError('endDate', { message: t('creator.dayPassed') });
+    else if (challenge) edit.mutate({ params: { id: challenge.id }, body }, leave);
+    else create.mutate({ params: { id: communityId }, body: { ...body, clientId } }, leave);
+  });
   return (
     <>
       <Screen>

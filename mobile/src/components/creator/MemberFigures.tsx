@@ -29,7 +29,7 @@ export function MemberFigures({ communityId }: Props): ReactElement {
         <Columns
           rows={days.map((day) => ({ x: day.date, active: day.active }))}
           series={[{ yKey: 'active', color: accents.indigo.bright }]}
-          axis={days.map(({ date }) => formatWeekday(weekdayOf(date)))}
+          axis={days.map((day) => `${day.active.toLocaleString()}\n${formatWeekday(weekdayOf(day.date))}`)}
           label={`${t('creator.chart')}: ${days.map((day) => day.active).join(', ')}`}
         />
       )}

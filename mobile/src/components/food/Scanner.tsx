@@ -29,5 +29,5 @@ export function Scanner({ onScanned }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  view: { height: 220, borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.text },
+  view: { minHeight: 220, borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.text },
 });

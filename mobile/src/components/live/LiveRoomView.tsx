@@ -33,6 +33,7 @@ export function LiveRoomView({ session: { title, channel, hostId } }: Props): Re
   if (status === 'connecting') return <Spinner />;
 
   const isChat = view === 'chat';
+  const unanswered = room.questions.filter(({ answer }) => answer === null).length;
   const questions = [...room.questions].sort((a, b) => b.votes - a.votes);
   return (
     <>
@@ -55,7 +56,9 @@ export function LiveRoomView({ session: { title, channel, hostId } }: Props): Re
         <Segments
           values={VIEWS}
           value={view}
-          labelOf={(value) => t(`live.views.${value}`)}
+          labelOf={(value) =>
+            t(`live.views.${value}`) + (value === 'questions' && unanswered > 0 ? ` (${unanswered})` : '')
+          }
           onChange={setView}
         />
       </View>

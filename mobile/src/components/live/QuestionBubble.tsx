@@ -29,7 +29,7 @@ export function QuestionBubble({ question: { id, name, text, votes, answer }, se
           label={t('live.answerLabel')}
           action={t('coach.send')}
           maxLength={MAX_LIVE_TEXT}
-          onSubmit={(reply) => setAnswering(!send?.({ type: 'answer', id, text: reply }))}
+          onSubmit={async (reply) => setAnswering(!(await send?.({ type: 'answer', id, text: reply })))}
           onClose={() => setAnswering(false)}
         />
       )}

@@ -29,7 +29,7 @@ const FORM = sessionInput.omit({ startsAt: true }).extend({
 export function ScheduleSheet({ communityId: id, today, onClose }: Props): ReactElement {
   const schedule = useSchedule();
   const [clientId] = useState(randomUUID);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(FORM),
     defaultValues: { title: '', kind: 'coach' as const, date: today.date, time: '' },
   });
@@ -44,6 +44,7 @@ export function ScheduleSheet({ communityId: id, today, onClose }: Props): React
       title={t('live.schedule')}
       action={t('common.save')}
       status={schedule}
+      unsaved={formState.isDirty}
       onConfirm={() => submit()}
       onClose={onClose}
     >

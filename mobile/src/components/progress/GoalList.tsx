@@ -11,7 +11,7 @@ import { LapseNote } from '../communities/LapseNote';
 import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Row';
+import { IconButton } from '../ui/IconButton';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 
@@ -61,12 +61,11 @@ export function GoalList({ today }: Props): ReactElement {
         title={t('today.heading')}
         link={t('choosing.manage.link')}
         onPress={() => navigation.navigate('Manage')}
-      />
+      >
+        <IconButton icon="add" label={t('choosing.title')} onPress={choose} />
+      </SectionHeading>
       {today.challenges.filter((item) => isOnDay(item, today.date)).map(card)}
-      <Row spread>
-        <Text variant="note">{t('today.cap', { earned: today.coinsEarned, cap: today.coinCap })}</Text>
-        <Button look="soft" label={t('choosing.title')} onPress={choose} />
-      </Row>
+      <Text variant="note">{t('today.cap', { earned: today.coinsEarned, cap: today.coinCap })}</Text>
       <AdviceCards today={today} />
       {group(
         t('today.notToday'),

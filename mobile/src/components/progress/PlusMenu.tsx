@@ -7,6 +7,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 
 import { t } from '../../i18n';
 import { kindLooks, type IconName } from '../../theme/kinds';
+import { useReducedMotion } from '../../theme/motion';
 import { accents, colors, radius, shadow, space, type Accent } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -62,7 +63,7 @@ export function PlusMenu({ items }: Props): ReactElement {
         aria-label={t('today.plus')}
         transparent
         visible={open}
-        animationType="fade"
+        animationType={useReducedMotion() ? 'none' : 'fade'}
         onRequestClose={() => setOpen(false)}
       >
         <BlurView intensity={40} tint="dark" style={styles.blur}>

@@ -43,6 +43,7 @@ export function RedeemSheet({ reward, standing, onRedeemed, onClose }: Props): R
       title={t('rewards.confirm', { title: reward.title })}
       action={t('rewards.redeem')}
       status={redeem}
+      unsaved={address.trim() !== ''}
       onConfirm={confirm}
       onClose={onClose}
     >

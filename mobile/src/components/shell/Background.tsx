@@ -1,4 +1,5 @@
 import { useReminders } from '../../hooks/challenges/useReminders';
+import { useCompletionBuzz } from '../../hooks/progress/useCompletionBuzz';
 import { useHealthSync } from '../../hooks/progress/useHealthSync';
 import { useSettledAttempts } from '../../hooks/rewards/useRedeem';
 
@@ -7,5 +8,6 @@ export function Background(): null {
   useReminders();
   useSettledAttempts();
   useHealthSync();
+  useCompletionBuzz();
   return null;
 }

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
+import { GlidingView, useReducedMotion } from '../../theme/motion';
 import { accents, colors, radius, type Accent } from '../../theme/tokens';
 
 type Props = { fraction: number; accent: Accent; label: string; track?: string };
 
 export function Bar({ fraction, accent, label, track = colors.line }: Props): ReactElement {
+  const still = useReducedMotion();
   const percent = Math.floor(Math.min(1, fraction) * 100);
   return (
     <View
@@ -17,14 +18,14 @@ export function Bar({ fraction, accent, label, track = colors.line }: Props): Re
       aria-valuemax={100}
       style={[styles.track, { backgroundColor: track }]}
     >
-      <Animated.View
+      <GlidingView
         style={{
           height: '100%',
           width: `${percent}%`,
           borderRadius: radius.round,
           backgroundColor: accents[accent].bright,
           transitionProperty: 'width',
-          transitionDuration: 300,
+          transitionDuration: still ? '0ms' : '300ms',
         }}
       />
     </View>

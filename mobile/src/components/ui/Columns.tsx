@@ -19,14 +19,15 @@ export function Columns({ axis, ...plot }: Props): ReactElement {
       <View style={styles.plot}>
         <Suspense>{width > 0 && <Plot {...plot} width={width} height={PLOT_HEIGHT} />}</Suspense>
       </View>
-      <Row
-        style={[
-          styles.axis,
-          { justifyContent: axis.length === plot.rows.length ? 'space-around' : 'space-between' },
-        ]}
-      >
+      <Row spread style={styles.axis}>
         {axis.map((mark, index) => (
-          <Text key={index} variant="caption" color={colors.muted}>
+          <Text
+            key={index}
+            centred
+            variant="caption"
+            color={colors.muted}
+            style={axis.length === plot.rows.length && styles.underBar}
+          >
             {mark}
           </Text>
         ))}
@@ -37,5 +38,7 @@ export function Columns({ axis, ...plot }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   plot: { minHeight: PLOT_HEIGHT },
-  axis: { gap: 0, paddingHorizontal: space.md },
+  // The chart library's own margins.
+  axis: { gap: 0, paddingLeft: 26, paddingRight: space.md },
+  underBar: { flex: 1 },
 });

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { Button } from './Button';
 import { Failure } from './Failure';
+import { Notice } from './Notice';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { t } from '../../i18n';
@@ -12,17 +13,41 @@ type Props = PropsWithChildren<{
   onConfirm: () => void;
   onClose: () => void;
   status?: { isPending: boolean; error: Error | null };
+  /** Something has been typed, so closing asks first. */
+  unsaved?: boolean;
 }>;
 
-export function ConfirmSheet({ title, action, onConfirm, onClose, status, children }: Props): ReactElement {
+export function ConfirmSheet({
+  title,
+  action,
+  onConfirm,
+  onClose,
+  status,
+  unsaved,
+  children,
+}: Props): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const close = unsaved ? () => setAsking(true) : onClose;
+
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={close}>
       {children}
-      {status && <Failure of={status} />}
-      <Row>
-        <Button grow look="soft" label={t('common.notNow')} onPress={onClose} />
-        <Button grow label={action} busy={status?.isPending} onPress={onConfirm} />
-      </Row>
+      {asking ? (
+        <Notice accent="amber" icon="help-circle" text={t('common.discardTitle')} />
+      ) : (
+        status && <Failure of={status} />
+      )}
+      {asking ? (
+        <Row key="discard">
+          <Button grow look="soft" label={t('common.keepEditing')} onPress={() => setAsking(false)} />
+          <Button grow look="danger" label={t('common.discard')} onPress={onClose} />
+        </Row>
+      ) : (
+        <Row>
+          <Button grow look="soft" label={t('common.notNow')} onPress={close} />
+          <Button grow label={action} busy={status?.isPending} onPress={onConfirm} />
+        </Row>
+      )}
     </Sheet>
   );
 }

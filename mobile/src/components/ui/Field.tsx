@@ -11,11 +11,22 @@ export type FieldProps = Omit<TextInputProps, 'label' | 'error'> & {
   hideLabel?: boolean;
 };
 
+const theme = {
+  colors: {
+    primary: colors.brand,
+    error: colors.danger,
+    background: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+  },
+};
+
 export function Field({ label, error, hideLabel, ...rest }: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
       {!hideLabel && <Text variant="title">{label}</Text>}
       <TextInput
+        theme={theme}
         mode="outlined"
         dense
         aria-label={label}

@@ -16,7 +16,7 @@ export function PromptSheet({ label, maxLength = 300, onSubmit, children, ...she
   const [tried, setTried] = useState(false);
   const isBlank = text.trim() === '';
   return (
-    <ConfirmSheet {...sheet} onConfirm={() => (isBlank ? setTried(true) : onSubmit(text))}>
+    <ConfirmSheet {...sheet} unsaved={!isBlank} onConfirm={() => (isBlank ? setTried(true) : onSubmit(text))}>
       {children}
       <Field
         label={label}

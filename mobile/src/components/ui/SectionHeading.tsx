@@ -1,16 +1,22 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from './Button';
 import { Row } from './Row';
 import { Text } from './Text';
 
-type Props = { title: string; link: string; onPress: () => void };
+type Props = PropsWithChildren<{ title: string; link: string; onPress: () => void }>;
 
-export function SectionHeading({ title, link, onPress }: Props): ReactElement {
+export function SectionHeading({ title, link, onPress, children }: Props): ReactElement {
   return (
     <Row spread>
       <Text variant="heading">{title}</Text>
-      <Button look="plain" label={link} onPress={onPress} />
+      <Row style={styles.actions}>
+        <Button look="plain" label={link} onPress={onPress} />
+        {children}
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: 0 } });

@@ -35,7 +35,7 @@ export function Segments<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: space.xs, gap: 0 },
-  segment: { flex: 1, maxWidth: '100%', borderRadius: radius.button, paddingHorizontal: space.xs },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs, gap: 0 },
+  segment: { flexGrow: 1, maxWidth: '100%', borderRadius: radius.button, paddingHorizontal: space.xs },
   idle: { backgroundColor: colors.card },
 });

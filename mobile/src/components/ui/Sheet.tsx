@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 import { t } from '../../i18n';
+import { useReducedMotion } from '../../theme/motion';
 import { colors, COLUMN_WIDTH, radius, space } from '../../theme/tokens';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
@@ -14,7 +15,12 @@ type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent animationType="fade" onRequestClose={onClose} aria-label={title}>
+    <Modal
+      transparent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -5,10 +5,14 @@ import { TOUCH_SIZE } from '../../theme/tokens';
 
 export type TappableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
+// The web build would wait 50 ms before it shows a press.
+const AT_ONCE = { delayPressIn: 0 };
+
 export function Tappable({ style, ...rest }: TappableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...AT_ONCE}
       {...rest}
       style={({ pressed }) => [
         styles.base,

@@ -25,8 +25,10 @@ export const useReview = (): UseQueryResult<Answer<'GET /me/challenges/review'>>
   useAnswer('GET /me/challenges/review');
 export const useSnoozeAdvice = (): Action<'PATCH /me/challenges/:challengeId'> =>
   useAction('PATCH /me/challenges/:challengeId', ['GET /me/challenges/review']);
-export const useDismiss = (): Action<'PUT /challenges/:id/dismissal'> =>
-  useAction('PUT /challenges/:id/dismissal', ['GET /challenges/suggested']);
+export const useDismissal = <Method extends 'PUT' | 'DELETE'>(
+  method: Method,
+): Action<`${Method} /challenges/:id/dismissal`> =>
+  useAction(`${method} /challenges/:id/dismissal` as const, ['GET /challenges/suggested']);
 export const useChallenge = (id: string): UseQueryResult<Answer<'GET /challenges/:id'>> =>
   useAnswer('GET /challenges/:id', { params: { id } });
 export const useSuggestions = (communityId?: string): UseQueryResult<Page<Suggestion>> =>

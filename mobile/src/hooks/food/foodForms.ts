@@ -1,6 +1,13 @@
-import { foodValues, productInput, productValues } from '@fitness/domain/schemas/food';
+import {
+  foodValues,
+  MAX_KCAL_PER_100G,
+  MAX_MACRO_GRAMS,
+  productInput,
+  productValues,
+} from '@fitness/domain/schemas/food';
 import { z } from 'zod';
 
+import { t } from '../../i18n';
 import { orBlank, typedNumber } from '../formFields';
 
 const amount = typedNumber({ whole: false });
@@ -8,7 +15,7 @@ const optional = orBlank(amount, 0);
 const entry = foodValues.shape;
 const label = productValues.shape;
 
-export const FOOD_FORM = z.object({
+const foodFields = z.object({
   name: entry.name,
   grams: amount.pipe(entry.grams),
   kcal: amount.pipe(entry.kcal),
@@ -17,7 +24,14 @@ export const FOOD_FORM = z.object({
   fatG: optional.pipe(entry.fatG),
 });
 
-export const PORTION_FORM = FOOD_FORM.pick({ grams: true });
+// Catches a slip such as 10 g for 100 g.
+export const FOOD_FORM = foodFields.refine(
+  ({ grams, kcal, proteinG, carbsG, fatG }) =>
+    100 * kcal <= MAX_KCAL_PER_100G * grams && 100 * (proteinG + carbsG + fatG) <= MAX_MACRO_GRAMS * grams,
+  { path: ['grams'], error: t('food.tooLight') },
+);
+
+export const PORTION_FORM = foodFields.pick({ grams: true });
 
 export const PRODUCT_FORM = z
   .object({

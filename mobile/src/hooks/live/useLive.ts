@@ -31,6 +31,6 @@ export function useLiveRoom(channel: string): LiveRoom {
   return {
     ...view,
     status: online ? view.status : 'offline',
-    send: (message) => connection.current?.send(message) ?? false,
+    send: async (message) => connection.current?.send(message) ?? false,
   };
 }

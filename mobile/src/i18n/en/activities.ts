@@ -7,6 +7,8 @@ export const tracker = {
   resume: 'Resume',
   finish: 'Finish',
   recording: 'Recording your route',
+  recordingAs: '{{type}} · Recording',
+  pausedAs: '{{type}} · Paused',
   backTo: 'Back to your recording',
   map: 'Your route',
   distance: 'km',

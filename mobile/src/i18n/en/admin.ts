@@ -23,6 +23,8 @@ export const admin = {
     },
     noShares: 'No challenge coins',
     flags: { paused: 'Account paused', noCode: 'No code in the pool' },
+    forMember: '{{title}} for {{name}}',
+    paused: 'New redemptions are paused. Resume them under Control.',
     select: 'Select {{title}} for {{name}}',
     problem: 'Reported: {{problem}}',
     fulfil: 'Fulfil',

@@ -15,6 +15,8 @@ export const billing = {
     freeze: 'One streak freeze a month',
   },
   choose: 'Get {{name}}',
+  replaces:
+    '{{name}} ends at once. To keep the rest of its month, cancel its renewal instead, and come back when it ends.',
   restore: 'Restore purchases',
   restored: 'Your purchases are up to date',
   subscriptions: 'Subscriptions',

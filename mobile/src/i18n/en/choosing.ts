@@ -4,6 +4,7 @@ export const choosing = {
   suggested: 'Suggested for you',
   dismiss: 'Never suggest {{title}}',
 
+  dismissed: "It won't be suggested again",
   own: 'From your communities',
   others: 'From other communities',
   offline: "Offline: showing your communities' challenges.",
@@ -44,7 +45,7 @@ export const choosing = {
     total_other: 'Your day: {{count}} challenges · {{xp, number}} XP',
     coins: '{{coins}} of {{cap}} coins',
     overCap: 'Coins above the daily cap are not paid. XP always is.',
-    overlap: 'The same {{counted}} count for {{titles}}.',
+    overlap: 'The same {{counted}} count for {{titles}} and {{last}}.',
     overloaded: 'That is a lot for one day. A shorter list is easier to keep.',
     emptyDays: 'Nothing is planned on {{days}}. A day without a completion breaks your streak.',
   },

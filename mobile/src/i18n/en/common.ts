@@ -31,6 +31,7 @@ export const common = {
   clearFilters: 'Clear search and filters',
   discardTitle: 'Discard your changes?',
   discard: 'Discard',
+  keepEditing: 'Keep editing',
   choosePicture: 'Choose a picture',
   numbers: {
     notANumber: 'Enter a number, such as 20',

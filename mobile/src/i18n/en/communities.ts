@@ -15,6 +15,8 @@ export const communities = {
   leave: 'Leave',
   leaveTitle: 'Leave {{name}}?',
   leaveHelp: 'Your history and what you earned stay.',
+  leavePaid:
+    "Any subscription stops renewing. You can come back free until the month that you've paid for ends.",
   leaveLoses: 'These leave Today: {{titles}}.',
   challenges: 'Challenges',
 

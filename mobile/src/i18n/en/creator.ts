@@ -30,6 +30,7 @@ export const creator = {
   },
   rules:
     'Once anyone has added it, its kind and unit are fixed, and a new goal or reward applies from the next day.',
+  dayPassed: 'That day has passed',
   end: 'End challenge',
   endTitle: 'End {{title}}?',
   endHelp: 'Those who have added it can still finish today. Their history stays.',

@@ -21,6 +21,7 @@ export const food = {
     fatPer100g: 'Fat per 100 g',
   },
 
+  tooLight: 'That weight is too little for these calories and macros. Check the figures.',
   delete: 'Delete',
   barcode: 'Barcode digits',
   badBarcode: 'Not a barcode. Check its 8, 12, 13 or 14 digits.',

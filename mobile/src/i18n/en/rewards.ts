@@ -87,6 +87,7 @@ export const wallet = {
     reported: 'Problem reported',
     answered: 'Report answered',
     replaced: 'Code replaced',
+    revealed: 'Code first shown',
     used: 'Marked as used',
   },
   inReview: 'In review',

@@ -1,4 +1,5 @@
 import type { Kind } from '@fitness/domain/rules/kinds';
+import { placeholderName } from '@fitness/domain/rules/names';
 import { profileInput } from '@fitness/domain/schemas/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
@@ -11,7 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { Failure } from '../../components/ui/Failure';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useSaveProfile } from '../../hooks/accounts/useProfile';
+import { useProfile, useSaveProfile } from '../../hooks/accounts/useProfile';
 import { t } from '../../i18n';
 import { announce } from '../../services/toasts';
 import { colors } from '../../theme/tokens';
@@ -23,11 +24,14 @@ const ASKED = ['health', 'motion', 'location', 'notifications'] as const;
 export function OnboardingScreen(): ReactElement {
   // The profile comes first, then each permission.
   const [step, setStep] = useState(0);
+  const user = useProfile().data;
   const save = useSaveProfile();
-  const [interests, setInterests] = useState<Kind[]>([]);
+  const [interests, setInterests] = useState<Kind[]>(user?.interests ?? []);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(FORM),
-    defaultValues: { displayName: '' },
+    defaultValues: {
+      displayName: !user || user.displayName === placeholderName(user.id) ? '' : user.displayName,
+    },
   });
   const submit = handleSubmit((values) =>
     save.mutate({ body: { ...values, interests } }, { onSuccess: () => setStep(1) }),

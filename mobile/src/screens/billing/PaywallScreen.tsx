@@ -1,10 +1,12 @@
 import { COACH_QUOTA } from '@fitness/domain/rules/coaching';
-import { TIERS } from '@fitness/domain/rules/prices';
-import type { ReactElement } from 'react';
+import { TIERS, type Tier } from '@fitness/domain/rules/prices';
+import { useState, type ReactElement } from 'react';
 
 import { BillingNotice } from '../../components/billing/BillingNotice';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Fact } from '../../components/ui/Fact';
 import { Failure } from '../../components/ui/Failure';
 import { Headline } from '../../components/ui/Headline';
 import { Icon } from '../../components/ui/Icon';
@@ -24,10 +26,11 @@ export function PaywallScreen(): ReactElement {
   const offers = useOffers();
   const purchase = usePurchase();
   const restore = useRestore();
+  const [chosen, setChosen] = useState<(typeof offers)[number]>();
   return (
     <Screen>
       <BillingNotice />
-      <Failure of={purchase} />
+
       {TIERS.map((tier) => {
         const offer = offers.find(({ id }) => id === tier);
         const name = t(`billing.tiers.${tier}`);
@@ -53,11 +56,7 @@ export function PaywallScreen(): ReactElement {
               </Row>
             ))}
             {available && offer && tier !== held && (
-              <Button
-                label={t('billing.choose', { name })}
-                disabled={purchase.isPending}
-                onPress={() => purchase.mutate(offer)}
-              />
+              <Button label={t('billing.choose', { name })} onPress={() => setChosen(offer)} />
             )}
           </Card>
         );
@@ -71,6 +70,20 @@ export function PaywallScreen(): ReactElement {
           busy={restore.isPending}
           onPress={() => restore.mutate()}
         />
+      )}
+      {chosen && (
+        <ConfirmSheet
+          title={t('billing.choose', { name: t(`billing.tiers.${chosen.id as Tier}`) })}
+          action={t('billing.buy')}
+          status={purchase}
+          onConfirm={() => purchase.mutate(chosen, { onSuccess: () => setChosen(undefined) })}
+          onClose={() => setChosen(undefined)}
+        >
+          <Fact label={t('billing.price')} value={monthlyPrice(chosen.cents)} />
+          {held && held !== 'free' && (
+            <Text>{t('billing.replaces', { name: t(`billing.tiers.${held}`) })}</Text>
+          )}
+        </ConfirmSheet>
       )}
     </Screen>
   );

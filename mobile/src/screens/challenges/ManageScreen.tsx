@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,39 +33,41 @@ export function ManageScreen(): ReactElement {
   const move = (from: number, to: number): void =>
     void order(reorderItems(today.challenges, from, to).map(({ challengeId }) => challengeId));
   return (
-    <ReorderableList
-      data={today.challenges}
-      keyExtractor={({ challengeId }) => challengeId}
-      panGesture={pan}
-      onReorder={({ from, to }) => move(from, to)}
-      renderItem={({ item, index }) => (
-        <PickRow item={item} today={today} index={index} onMove={(to) => move(index, to)} />
-      )}
-      contentContainerStyle={{ paddingBottom: bottom }}
-      ListEmptyComponent={<Blank icon="list-outline" title={t('choosing.manage.none')} />}
-      ListHeaderComponent={
-        <View style={styles.part}>
-          <SyncNotice />
-          <Card>
-            <DaySummary choosing={choosing} />
-          </Card>
-          <AdviceCards today={today} />
-          <SectionHeading
-            title={t('choosing.manage.active')}
-            link={t('choosing.manage.add')}
-            onPress={() => navigation.navigate('Picker')}
-          />
-        </View>
-      }
-      ListFooterComponent={
-        <View style={styles.part}>
-          {today.inactive.length > 0 && <Text variant="heading">{t('choosing.manage.notRunning')}</Text>}
-          {today.inactive.map((item) => (
-            <RestingCard key={item.challengeId} item={item} choosing={choosing} />
-          ))}
-        </View>
-      }
-    />
+    <GestureHandlerRootView>
+      <ReorderableList
+        data={today.challenges}
+        keyExtractor={({ challengeId }) => challengeId}
+        panGesture={pan}
+        onReorder={({ from, to }) => move(from, to)}
+        renderItem={({ item, index }) => (
+          <PickRow item={item} today={today} index={index} onMove={(to) => move(index, to)} />
+        )}
+        contentContainerStyle={{ paddingBottom: bottom }}
+        ListEmptyComponent={<Blank icon="list-outline" title={t('choosing.manage.none')} />}
+        ListHeaderComponent={
+          <View style={styles.part}>
+            <SyncNotice />
+            <Card>
+              <DaySummary choosing={choosing} />
+            </Card>
+            <AdviceCards today={today} />
+            <SectionHeading
+              title={t('choosing.manage.active')}
+              link={t('choosing.manage.add')}
+              onPress={() => navigation.navigate('Picker')}
+            />
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.part}>
+            {today.inactive.length > 0 && <Text variant="heading">{t('choosing.manage.notRunning')}</Text>}
+            {today.inactive.map((item) => (
+              <RestingCard key={item.challengeId} item={item} choosing={choosing} />
+            ))}
+          </View>
+        }
+      />
+    </GestureHandlerRootView>
   );
 }
 

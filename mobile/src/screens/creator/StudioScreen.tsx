@@ -18,6 +18,7 @@ import { useServiceInfo } from '../../hooks/accounts/useProfile';
 import { useCommunity } from '../../hooks/communities/useCommunities';
 import { useOwnChallenges } from '../../hooks/creator/useCreator';
 import { useToday } from '../../hooks/progress/useToday';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 import { kindLooks } from '../../theme/kinds';
 
@@ -32,6 +33,7 @@ export function StudioScreen({
   const navigation = useNavigation();
   const query = useCommunity(id);
   const challenges = useOwnChallenges(id);
+  useRefreshOnFocus(query.refetch);
   const { today } = useToday();
   const liveBeta = useServiceInfo().data?.liveBeta;
   const [scheduling, setScheduling] = useState(false);

@@ -22,7 +22,7 @@ http.interceptors.response.use(undefined, (error: unknown) => {
   const answer = isAxiosError<ProblemDetail | undefined>(error) ? error.response?.data : undefined;
   // A proxy's or a hotspot's error page is not the server's word.
   throw answer?.code
-    ? new RequestFailure(answer.detail, answer)
+    ? new RequestFailure(answer.errors?.map(({ message }) => message).join('. ') ?? answer.detail, answer)
     : new RequestFailure(t('common.unreachable'));
 });
 

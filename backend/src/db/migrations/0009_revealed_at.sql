@@ -1,0 +1,1 @@
+ALTER TABLE `redemptions` ADD `revealed_at` text;
