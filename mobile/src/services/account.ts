@@ -102,7 +102,7 @@ export function openAccount(userId: string | undefined): Account {
         storage: storageWhileSignedIn(userId),
         key: `cache:${userId}`,
         throttleTime: 100,
-        // A failure belongs to its moment, and JSON would keep it without its message.
+        // A stored answer is read again however new it is, and a failure belongs to its moment.
         serialize: (cache) =>
           JSON.stringify({
             ...cache,
@@ -110,7 +110,7 @@ export function openAccount(userId: string | undefined): Account {
               mutations: [],
               queries: cache.clientState.queries.map((query) => ({
                 ...query,
-                state: { ...query.state, status: 'success', error: null },
+                state: { ...query.state, status: 'success', error: null, isInvalidated: true },
               })),
             },
           }),
