@@ -8,14 +8,13 @@ import type {
 } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './connection.ts';
-import { withRowMapper } from './rowMapper.ts';
 
 /** Builds a statement on first use, once for each database. */
 export function prepared<Statement extends object>(build: (db: Db) => Statement): (db: Db) => Statement {
   const statements = new WeakMap<Db, Statement>();
   return (db) => {
     let statement = statements.get(db);
-    if (!statement) statements.set(db, (statement = withRowMapper(build(db))));
+    if (!statement) statements.set(db, (statement = build(db)));
     return statement;
   };
 }

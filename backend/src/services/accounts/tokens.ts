@@ -5,7 +5,8 @@ import { and, eq, gt, lte, ne } from 'drizzle-orm';
 import { Problem } from '../../core/errors.ts';
 import { newId } from '../../core/ids.ts';
 import { digest, newToken } from '../../core/tokens.ts';
-import { param, prepared, rowWriter } from '../../db/prepared.ts';
+import { param, rowWriter } from '../../db/prepared.ts';
+import { quickSelect } from '../../db/quickSelect.ts';
 import { tokens, users } from '../../models/accounts.ts';
 import type { Caller, Context, MemberContext } from '../context.ts';
 
@@ -17,20 +18,20 @@ type TokenUse = keyof typeof LIFETIME_MS;
 
 const insertToken = rowWriter(tokens);
 
-const liveToken = prepared((db) =>
-  db
-    .select({
-      userId: tokens.userId,
-      deviceId: tokens.deviceId,
-      role: users.role,
-      expiresAt: tokens.expiresAt,
-    })
-    .from(tokens)
-    .innerJoin(users, eq(users.id, tokens.userId))
-    .where(
-      and(eq(tokens.hash, param('hash')), eq(tokens.use, param('use')), gt(tokens.expiresAt, param('now'))),
-    )
-    .prepare(),
+const liveToken = quickSelect(
+  {
+    userId: tokens.userId,
+    deviceId: tokens.deviceId,
+    role: users.role,
+    expiresAt: tokens.expiresAt,
+  },
+  (select) =>
+    select
+      .from(tokens)
+      .innerJoin(users, eq(users.id, tokens.userId))
+      .where(
+        and(eq(tokens.hash, param('hash')), eq(tokens.use, param('use')), gt(tokens.expiresAt, param('now'))),
+      ),
 );
 
 function holderOf({ db, now }: Context, token: string, use: TokenUse): Caller & { expiresAt: string } {

@@ -1,19 +1,18 @@
 import { dayOf, type Day } from '@fitness/domain/rules/days';
 import { comparisonKey } from '@fitness/domain/rules/names';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 
 import { found } from '../../core/errors.ts';
-import { param, prepared } from '../../db/prepared.ts';
+import { param } from '../../db/prepared.ts';
+import { quickSelect } from '../../db/quickSelect.ts';
 import { users, type UserRow } from '../../models/accounts.ts';
 import type { Context, MemberContext } from '../context.ts';
 
 // A request that was under way as its account was deleted finds nobody, and so stores nothing.
 const isLivingUser = and(eq(users.id, param('userId')), isNull(users.deletedAt));
 
-const userById = prepared((db) => db.select().from(users).where(isLivingUser).prepare());
-const zoneById = prepared((db) =>
-  db.select({ zone: users.timezone }).from(users).where(isLivingUser).prepare(),
-);
+const userById = quickSelect(getTableColumns(users), (select) => select.from(users).where(isLivingUser));
+const zoneById = quickSelect({ zone: users.timezone }, (select) => select.from(users).where(isLivingUser));
 
 export function loadUser({ db }: Context, userId: string): UserRow {
   return found(userById(db).get({ userId }), 'account');

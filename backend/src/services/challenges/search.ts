@@ -4,7 +4,7 @@ import { KINDS, type Kind } from '@fitness/domain/rules/kinds';
 import { wordsOf } from '@fitness/domain/rules/search';
 import { and, eq, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
-import { withRowMapper } from '../../db/rowMapper.ts';
+import { quickSelect } from '../../db/quickSelect.ts';
 import { challenges } from '../../models/challenges.ts';
 import { communities } from '../../models/communities.ts';
 import type { Context, MemberContext } from '../context.ts';
@@ -113,11 +113,13 @@ export function searchChallenges(
   const page = sql`(select challenges.rowid from challenges indexed by ${sql.identifier(index)}
     cross join communities on communities.id = challenges.community_id
     where ${and(only, conditionsOf(ctx, today, filter), beyond)} order by ${key}, seq limit ${limit})`;
-  const query = ctx.db
-    .select({ ...challengeColumns, key: sql<number | string>`${key}`, seq: challenges.seq })
-    .from(challenges)
-    .innerJoin(communities, eq(communities.id, challenges.communityId))
-    .where(sql`challenges.rowid in ${page}`)
-    .orderBy(key, challenges.seq);
-  return withRowMapper(query.prepare()).all();
+  const columns = { ...challengeColumns, key: sql<number | string>`${key}`, seq: challenges.seq };
+  const rows = quickSelect(columns, (select) =>
+    select
+      .from(challenges)
+      .innerJoin(communities, eq(communities.id, challenges.communityId))
+      .where(sql`challenges.rowid in ${page}`)
+      .orderBy(key, challenges.seq),
+  );
+  return rows(ctx.db).all();
 }

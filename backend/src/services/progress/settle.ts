@@ -6,7 +6,7 @@ import { EMPTY_TALLY, valueOf, type Tally } from '@fitness/domain/rules/tally';
 import type { Grant } from '@fitness/domain/schemas/progress';
 import { and, eq, gte, or } from 'drizzle-orm';
 
-import { param, prepared, rowWriter } from '../../db/prepared.ts';
+import { param, rowWriter } from '../../db/prepared.ts';
 import { challenges } from '../../models/challenges.ts';
 import { communities, memberships } from '../../models/communities.ts';
 import { picks } from '../../models/picks.ts';
@@ -19,8 +19,7 @@ import type { Context } from '../context.ts';
 import { progressColumns } from './history.ts';
 import { payCompletion } from './pay.ts';
 import { readTally, recountTally } from './totals.ts';
-
-const NOT_COMPLETED = { completedAt: null, xpGranted: 0, coinsGranted: 0 };
+import { quickSelect } from '../../db/quickSelect.ts';
 
 const writeProgress = rowWriter(dailyProgress, [
   dailyProgress.userId,
@@ -29,38 +28,38 @@ const writeProgress = rowWriter(dailyProgress, [
 ]);
 
 /** The picks of a track that may have been added at some time of the day, or have a value left from when they seemed to be. */
-const candidates = prepared((db) =>
-  db
-    .select({
-      challenge: challengeColumns,
-      creatorId: communities.creatorId,
-      pick: { at: picks.at, on: picks.on, added: picks.added },
-      membership: { expiresAt: memberships.expiresAt, pastLapses: memberships.pastLapses },
-      progress: progressColumns,
-    })
-    .from(picks)
-    .innerJoin(challenges, eq(challenges.id, picks.challengeId))
-    .innerJoin(communities, eq(communities.id, challenges.communityId))
-    .innerJoin(
-      memberships,
-      and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
-    )
-    .leftJoin(
-      dailyProgress,
-      and(
-        eq(dailyProgress.userId, picks.userId),
-        eq(dailyProgress.date, param('date')),
-        eq(dailyProgress.challengeId, picks.challengeId),
+const candidates = quickSelect(
+  {
+    challenge: challengeColumns,
+    creatorId: communities.creatorId,
+    pick: { at: picks.at, on: picks.on, added: picks.added },
+    membership: { expiresAt: memberships.expiresAt, pastLapses: memberships.pastLapses },
+    ...progressColumns,
+  },
+  (select) =>
+    select
+      .from(picks)
+      .innerJoin(challenges, eq(challenges.id, picks.challengeId))
+      .innerJoin(communities, eq(communities.id, challenges.communityId))
+      .innerJoin(
+        memberships,
+        and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
+      )
+      .leftJoin(
+        dailyProgress,
+        and(
+          eq(dailyProgress.userId, picks.userId),
+          eq(dailyProgress.date, param('date')),
+          eq(dailyProgress.challengeId, picks.challengeId),
+        ),
+      )
+      .where(
+        and(
+          eq(picks.userId, param('userId')),
+          eq(picks.track, param('track')),
+          or(eq(picks.added, true), gte(picks.on, param('date')), gte(dailyProgress.value, 0)),
+        ),
       ),
-    )
-    .where(
-      and(
-        eq(picks.userId, param('userId')),
-        eq(picks.track, param('track')),
-        or(eq(picks.added, true), gte(picks.on, param('date')), gte(dailyProgress.value, 0)),
-      ),
-    )
-    .prepare(),
 );
 
 /**
@@ -79,7 +78,7 @@ export function settleTrack(
   const wholeDay = knownTally ?? readTally(ctx, key);
   const grants: Grant[] = [];
 
-  for (const { challenge, creatorId, pick, membership, progress } of candidates(ctx.db).all(key)) {
+  for (const { challenge, creatorId, pick, membership, ...progress } of candidates(ctx.db).all(key)) {
     if (!isRunning(challenge, date)) continue;
     const challengeId = challenge.id;
     const lastChangeDecides = pick.on < date || (pick.added && pick.on === date);
@@ -91,7 +90,15 @@ export function settleTrack(
       cutoff === null ? EMPTY_TALLY : cutoff === WHOLE_DAY ? wholeDay : recountTally(ctx, key, cutoff);
     const value = valueOf(tally, challenge);
     const { goal } = termsOn(challenge, date);
-    const row = { ...(progress ?? NOT_COMPLETED), userId, date, challengeId, value };
+    const row = {
+      userId,
+      date,
+      challengeId,
+      value,
+      completedAt: progress.completedAt,
+      xpGranted: progress.xpGranted ?? 0,
+      coinsGranted: progress.coinsGranted ?? 0,
+    };
 
     if (row.completedAt === null && meetsGoal(value, goal)) {
       row.completedAt = ctx.now;
@@ -106,7 +113,7 @@ export function settleTrack(
         grants.push(grant);
         Object.assign(row, grant);
       }
-    } else if (value === (progress?.value ?? 0)) {
+    } else if (value === (progress.value ?? 0)) {
       continue;
     }
     writeProgress(ctx.db, row);

@@ -1,10 +1,11 @@
 import { isRunning, termsOn } from '@fitness/domain/rules/completion';
 import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { describeProgress, progressColumns } from './history.ts';
 import { tallyColumns } from './totals.ts';
-import { param, prepared } from '../../db/prepared.ts';
+import { param } from '../../db/prepared.ts';
+import { quickSelect } from '../../db/quickSelect.ts';
 import { challenges } from '../../models/challenges.ts';
 import { communities, memberships } from '../../models/communities.ts';
 import { picks } from '../../models/picks.ts';
@@ -17,57 +18,54 @@ import { foodsOn } from '../food/entries.ts';
 
 const LATEST_LOGS = 30;
 
-const addedChallenges = prepared((db) =>
-  db
-    .select({
-      challenge: challengeColumns,
-      membership: { status: memberships.status, expiresAt: memberships.expiresAt },
-      position: picks.position,
-      weekdays: picks.weekdays,
-      reminder: picks.reminder,
-    })
-    .from(picks)
-    .innerJoin(challenges, eq(challenges.id, picks.challengeId))
-    .innerJoin(communities, eq(communities.id, challenges.communityId))
-    .innerJoin(
-      memberships,
-      and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
-    )
-    .where(and(eq(picks.userId, param('userId')), eq(picks.added, true)))
-    .prepare(),
+const addedChallenges = quickSelect(
+  {
+    challenge: challengeColumns,
+    membership: { status: memberships.status, expiresAt: memberships.expiresAt },
+    position: picks.position,
+    weekdays: picks.weekdays,
+    reminder: picks.reminder,
+  },
+  (select) =>
+    select
+      .from(picks)
+      .innerJoin(challenges, eq(challenges.id, picks.challengeId))
+      .innerJoin(communities, eq(communities.id, challenges.communityId))
+      .innerJoin(
+        memberships,
+        and(eq(memberships.userId, picks.userId), eq(memberships.communityId, challenges.communityId)),
+      )
+      .where(and(eq(picks.userId, param('userId')), eq(picks.added, true))),
 );
 
-const progressOfDay = prepared((db) =>
-  db
-    .select({ challengeId: dailyProgress.challengeId, ...progressColumns })
+const progressOfDay = quickSelect({ challengeId: dailyProgress.challengeId, ...progressColumns }, (select) =>
+  select
     .from(dailyProgress)
-    .where(and(eq(dailyProgress.userId, param('userId')), eq(dailyProgress.date, param('date'))))
-    .prepare(),
+    .where(and(eq(dailyProgress.userId, param('userId')), eq(dailyProgress.date, param('date')))),
 );
 
-const totalsOfDay = prepared((db) =>
-  db
-    .select({ track: dailyTotals.track, ...tallyColumns })
+const totalsOfDay = quickSelect({ track: dailyTotals.track, ...tallyColumns }, (select) =>
+  select
     .from(dailyTotals)
-    .where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date'))))
-    .prepare(),
+    .where(and(eq(dailyTotals.userId, param('userId')), eq(dailyTotals.date, param('date')))),
 );
 
-const logsOfDay = prepared((db) =>
-  db
-    .select({
-      clientId: logs.clientId,
-      track: logs.track,
-      source: logs.source,
-      value: logs.value,
-      occurredAt: logs.occurredAt,
-      undone: logs.undone,
-    })
-    .from(logs)
-    .where(and(eq(logs.userId, param('userId')), eq(logs.date, param('date'))))
-    .orderBy(desc(sql`rowid`))
-    .limit(LATEST_LOGS)
-    .prepare(),
+const logsOfDay = quickSelect(
+  {
+    clientId: logs.clientId,
+    track: logs.track,
+    source: logs.source,
+    value: logs.value,
+    occurredAt: logs.occurredAt,
+    undone: logs.undone,
+  },
+  (select) =>
+    select
+      .from(logs)
+      .where(and(eq(logs.userId, param('userId')), eq(logs.date, param('date'))))
+
+      // With a bound limit, SQLite would plan the statement again at each run.
+      .orderBy(sql.raw(`rowid desc limit ${LATEST_LOGS}`)),
 );
 
 export function readToday(ctx: MemberContext): Today {
