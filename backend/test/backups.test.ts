@@ -74,6 +74,10 @@ test('a restore brings back records and uploads, and never hands out a code that
     operator.call('POST /admin/batches/:id/confirm', { params: await batchOf(used) }),
   ).rejects.toThrow('batch_closed');
 
+  expect(await operator.importCodes(used, 'TEST-A1', { reuseVoided: true })).toMatchObject({
+    imported: 0,
+    duplicates: 1,
+  });
   await expect(operator.fulfil(waiting)).rejects.toThrow('no_code');
   expect(await member.reveal(await operator.fulfil(await member.redeem(untouched)))).toMatchObject({
     code: 'TEST-B1',

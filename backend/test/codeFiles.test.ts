@@ -107,3 +107,48 @@ test.each([
 ])('unreadable file %#', async (file, words) => {
   await expect(parseFile(file)).rejects.toThrow(words);
 });
+
+test.each([
+  'code,value,currency\nA1,5,EUR',
+  'code,currency\nA1,Euro',
+  'code,Amount (EUR)\nA1,5',
+  'code,value_gbp\nA1,5',
+  'code,Value £\nA1,5',
+  ...['¥5', 'CA$5', 'C$ 5', '5 eur', '5 kr', '5 Canadian dollars'].map((value) => `code,value\nA1,${value}`),
+])('another currency is refused: %j', async (file) => {
+  expect(await parseFile(file)).toMatchObject({
+    accepted: [],
+    refused: [{ reason: expect.stringContaining('currency differs') }],
+  });
+});
+
+test.each(['$5', 'US$5.00', '5 usd', '5 US dollars', '５', '$5 gift card'])(
+  '%s is five dollars',
+  async (value) => {
+    expect(await codesIn(`code,Face value (USD),Currency\nA1,${value},USD`)).toEqual([['A1', null, null]]);
+  },
+);
+
+test('a PIN or an expiry is never dropped unasked', async () => {
+  for (const headings of ['Gift Card PIN,Best before', 'Passcode,Expiry Date UTC'])
+    expect(await codesIn(`code,${headings}\nA1,0009,2098-11-30`)).toEqual([['A1', '0009', '2098-11-30']]);
+  for (const file of [
+    'code,Geheimzahl\nA1,0009',
+    'code,Gültig bis\nA1,30.11.2098',
+    'code\nA1,0009',
+    'A1\t0009\n',
+  ])
+    expect(await parseFile(file)).toMatchObject({ question: 'columns', accepted: [] });
+  expect(await codesIn('code,Geheimzahl\nA1,0009', { pin: 1 })).toEqual([['A1', '0009', null]]);
+  expect(await codesIn('code,Order no,Bought,Note\nA1,10442,2027-01-02,spare')).toEqual([['A1', null, null]]);
+});
+
+test('row numbers, totals and words for nothing are not codes or PINs', async () => {
+  expect(await codesIn('code,pin,expiry\nA1,N/A,-\nA2,-,none\nN/A,,\n****1234,,\nTOTAL,,')).toEqual([
+    ['A1', null, null],
+    ['A2', null, null],
+  ]);
+  expect(await codesIn('Number,URL\n1,https://shop.example/1')).toEqual([
+    ['https://shop.example/1', null, null],
+  ]);
+});

@@ -86,3 +86,40 @@ test('a replacement costs nothing, happens once, and the bad code never returns'
     1,
   ]);
 });
+
+test('a wrong import is repaired by voiding it and asking for its unsent codes again', async () => {
+  const world = await testWorld();
+  const operator = await world.operator();
+  const member = await world.member({ coins: 200 });
+  const [wrong, right] = [await world.pool('CARD-1\nCARD-2'), await world.pool()];
+  await operator.fulfil(await member.redeem(wrong));
+  const [batch] = (await operator.call('GET /admin/rewards/:id/batches', { params: wrong })).items;
+  await operator.call('POST /admin/batches/:id/void', { params: batch! });
+
+  const file = 'code,pin\nCARD-1,1111\nCARD-2,2222';
+  expect(await operator.importCodes(right, file)).toMatchObject({ imported: 0, duplicates: 2, voided: 1 });
+  expect(await operator.importCodes(right, file, { reuseVoided: true })).toMatchObject({
+    imported: 1,
+    duplicates: 1,
+  });
+  expect(await member.reveal(await operator.fulfil(await member.redeem(right)))).toMatchObject({
+    code: 'CARD-2',
+    pin: '2222',
+  });
+});
+
+test('a pending request is paid at the value that it was made for, and a typed PIN is never dropped', async () => {
+  const world = await testWorld();
+  const operator = await world.operator();
+  const card = await world.pool('code,expiry\nCARD-1,2098-11-30');
+  const request = await (await world.member({ coins: 100 })).redeem(card);
+  await expect(operator.fulfil(request, { pin: '1111' })).rejects.toThrow('needs its code');
+
+  const [batch] = (await operator.call('GET /admin/rewards/:id/batches', { params: card })).items;
+  expect(batch).toMatchObject({ free: 0, reserved: 1, firstExpiry: '2098-11-30' });
+  await operator.call('POST /admin/batches/:id/void', { params: batch! });
+  await expect(
+    operator.call('PATCH /admin/rewards/:id', { params: card, body: { faceCents: 5000 } }),
+  ).rejects.toThrow('old value');
+  await expect(world.reward({ faceCents: 500, currency: 'UDS' })).rejects.toThrow('three-letter code');
+});

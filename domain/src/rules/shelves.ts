@@ -41,6 +41,8 @@ const newestOf = ({ rewards }: Shelf): number =>
   Math.max(...rewards.map(({ createdAt }) => Date.parse(createdAt)));
 const dearestOf = ({ rewards }: Shelf): number => Math.max(...rewards.map(({ coinCost }) => coinCost));
 
+const isSoldOut = ({ rewards }: Shelf): boolean => rewards.every(({ stock }) => stock < 1);
+
 const ORDERS: Record<ShelfFilter['order'], (a: Shelf, b: Shelf) => number> = {
   cheapest: (a, b) => a.rewards[0].coinCost - b.rewards[0].coinCost,
   dearest: (a, b) => dearestOf(b) - dearestOf(a),
@@ -48,7 +50,7 @@ const ORDERS: Record<ShelfFilter['order'], (a: Shelf, b: Shelf) => number> = {
   name: (a, b) => a.id.localeCompare(b.id),
 };
 
-/** Until a member has chosen a country, they see every country's rewards. */
+/** Until a member has chosen a country, they see every country's rewards. What is sold out comes last. */
 export function shelvesFor(
   rewards: readonly Reward[],
   { search, category, affordable, order }: ShelfFilter,
@@ -61,5 +63,7 @@ export function shelvesFor(
       (!affordable || reward.coinCost <= coins) &&
       matchesSearch(`${reward.brand} ${reward.title}`, search),
   );
-  return groupByBrand(shown).sort(ORDERS[order]);
+  return groupByBrand(shown).sort(
+    (a, b) => Number(isSoldOut(a)) - Number(isSoldOut(b)) || ORDERS[order](a, b),
+  );
 }

@@ -17,6 +17,7 @@ export type ColumnMapping = z.infer<typeof mapping>;
 const importOptions = z
   .object({
     dryRun: flagInput,
+    reuseVoided: flagInput.describe('Take codes that were voided unsent, to repair a wrong import'),
     dateOrder: z.enum(DATE_ORDERS),
     code: column.describe('A column, from 0, or -1 for none. So are the next four.'),
     pin: column,
@@ -30,6 +31,7 @@ export type ImportOptions = z.infer<typeof importOptions>;
 const importReport = z.object({
   imported: z.number().describe('In a dry run, how many would be'),
   duplicates: z.number(),
+  voided: z.number().describe('Voided unsent: duplicates, unless `reuseVoided` is set'),
   refused: z.array(z.object({ line: z.number(), reason: z.string() })),
   expiringSoon: z.number().describe(`Imported, but valid for under ${SHELF_LIFE_DAYS} days, so not stock`),
   question: z.enum(['columns', 'dateOrder']).nullable().describe('Nothing is imported until it is answered'),
@@ -41,13 +43,16 @@ const importReport = z.object({
 });
 export type ImportReport = z.infer<typeof importReport>;
 
-export const BATCH_STATES = ['loading', 'active', 'held', 'voided'] as const;
+/** A batch that is voided while held is written off: its codes may have been sent after the backup. */
+export const BATCH_STATES = ['loading', 'active', 'held', 'voided', 'writtenOff'] as const;
 
 const batch = z.object({
   id,
   state: z.enum(BATCH_STATES),
   size: z.number(),
   free: z.number().describe('Neither reserved nor sent'),
+  reserved: z.number(),
+  firstExpiry: day.nullable(),
   createdAt: instant,
 });
 export type CodeBatch = z.infer<typeof batch>;

@@ -1,3 +1,4 @@
+import CURRENCIES from 'countries-list/minimal/currencies.numeric.min.json' with { type: 'json' };
 import { z } from 'zod';
 
 import type { Endpoints } from './endpoint.ts';
@@ -18,7 +19,7 @@ const details = z
       .string()
       .trim()
       .toUpperCase()
-      .regex(/^[A-Z]{3}$/, 'Use a three-letter code, such as USD')
+      .refine((code) => code in CURRENCIES, "Use a currency's three-letter code, such as USD")
       .nullable(),
     minLevel: z.int().min(1, 'Use at least 1').max(1000, 'Use at most 1,000'),
     countries: z.array(countryInput).max(260),

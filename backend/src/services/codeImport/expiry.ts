@@ -2,7 +2,7 @@ import type { Day } from '@fitness/domain/rules/days';
 import { DATE_ORDERS, type DateOrder } from '@fitness/domain/rules/giftCodes';
 import { formatISO, isValid, parse } from 'date-fns';
 
-const NO_EXPIRY = /^(|-+|never|none|n\/?a|null|no expir(y|ation))$/i;
+const NO_EXPIRY = /^(|never|no expir(y|ation))$/i;
 const TIME_OF_DAY = /[T, ]+\d{1,2}:\d\d.*$/;
 const DAY_AND_MONTH = /^(\d{1,2})-(\d{1,2})-(?:\d\d|\d{4})$/;
 

@@ -9,14 +9,34 @@ const HEADINGS: Record<CodeField, RegExp[]> = {
     /^(gift)?card(number|no)$/,
     /^(number|voucher|coupon|key)$/,
   ],
-  pin: [/^(card)?pin(code|number)?$/, /^(security|access)code$/],
+  pin: [
+    /^(e?gift)?(card|voucher)?pin(code|number|no)?$/,
+    /^((security|access|pass|scratch)code|password|cv[cv])$/,
+  ],
   link: [/^(redemption|claim|card|gift|reward)?(url|link)s?$/],
-  expiry: [/^(expir(y|es|ation)(date|on|at|utc)?|expdate|valid(until|to|through|thru))$/],
+  expiry: [
+    /^(gift)?(card|code|dateof)?expir(y|es?|ation)(date|on|at)?(utc)?$/,
+    /^(exp(date)?|valid(until|till?|to|through|thru)|bestbefore|(use|redeem)by)$/,
+  ],
   value: [/^(face|card)?(value|amount)$/, /^(balance|denomination)$/],
 };
 
-/** "Amount (USD)" and "amount" are one heading. */
-const bare = (heading: string): string => wordsOf(heading.replace(/\(.*\)/, '')).join('');
+/** A supplier's bookkeeping, which can look like a PIN or an expiry and is neither. */
+const BOOKKEEPING =
+  /serial|order|invoice|batch|ref|sku|row|line|index|quantity|price|cost|id$|^(n[or]|number|)$/;
+
+const CURRENCY_CODE = new RegExp(`[\\s_]+(in )?(${Intl.supportedValuesOf('currency').join('|')})$`, 'i');
+
+/** "Amount (USD)", "amount_usd" and "amount" are one heading. */
+const bare = (heading: string): string =>
+  wordsOf(heading.replace(/\(.*\)/, '').replace(CURRENCY_CODE, '')).join('');
+
+export const isBookkeeping = (heading: string): boolean => BOOKKEEPING.test(bare(heading));
+export const isCurrencyHeading = (heading: string): boolean =>
+  /^(currency(code)?|ccy|curr?)$/.test(bare(heading));
+
+/** What a value's heading says besides that it is one. */
+export const unitIn = (heading: string): string => heading.replace(/value|amount/gi, '');
 
 function columnOf(field: CodeField, headings: string[]): number {
   const names = headings.map(bare);

@@ -10,7 +10,7 @@ import { newId } from '../../core/ids.ts';
 import { param, prepared } from '../../db/prepared.ts';
 import { codeBatches, giftCodes, NEVER } from '../../models/giftCodes.ts';
 import type { RewardRow } from '../../models/rewards.ts';
-import type { MemberContext, Store } from '../context.ts';
+import type { Context, MemberContext, Store } from '../context.ts';
 import type { SealedCode, SealedFile, ThreadJob, ThreadReply } from './parseThread.ts';
 import { loadReward } from '../rewards/catalog.ts';
 import { reserveForWaiting } from '../rewards/pool.ts';
@@ -22,8 +22,9 @@ const PARSE_TIMEOUT_MS = 30_000;
 
 const knownCode = prepared((db) =>
   db
-    .select({ id: giftCodes.id })
+    .select({ isVoided: sql`state = 'voided' and redemption_id is null`.mapWith(Boolean) })
     .from(giftCodes)
+    .leftJoin(codeBatches, eq(codeBatches.id, giftCodes.batchId))
     .where(eq(giftCodes.fingerprint, param('fingerprint')))
     .prepare(),
 );
@@ -84,18 +85,26 @@ async function discardUnfinished(store: Store): Promise<void> {
   }
 }
 
+function forgetVoided({ db }: Context, fingerprint: string): void {
+  db.run(sql`update code_lots set free = free - 1
+    where (batch_id, expires_on) = (select batch_id, expires_on from gift_codes where fingerprint = ${fingerprint})`);
+  db.delete(giftCodes).where(eq(giftCodes.fingerprint, fingerprint)).run();
+}
+
 async function loadBatch(
   store: Store<MemberContext>,
   reward: RewardRow,
   codes: SealedCode[],
+  voided: Set<string>,
 ): Promise<SealedCode[]> {
   const [rewardId, batchId] = [reward.id, newId()];
   await store.write(({ db, now }) =>
     db.insert(codeBatches).values({ id: batchId, rewardId, state: 'loading', createdAt: now }).run(),
   );
   const stored = await filterInChunks(codes, (chunk) =>
-    store.write(({ db }) =>
+    store.write((ctx) =>
       chunk.filter(([fingerprint, sealed, expiresOn]) => {
+        if (voided.has(fingerprint)) forgetVoided(ctx, fingerprint);
         const code = {
           rewardId,
           batchId,
@@ -103,7 +112,7 @@ async function loadBatch(
           sealed: Buffer.from(sealed, 'base64'),
           expiresOn: expiresOn ?? NEVER,
         };
-        return insertCode(db).run(code).changes > 0;
+        return insertCode(ctx.db).run(code).changes > 0;
       }),
     ),
   );
@@ -135,20 +144,25 @@ async function runImport(
 
   const { codes, ...file } = await parseOffThread({ bytes, options, today, reward, masterKey });
   await discardUnfinished(store);
-  const seen = new Set<string>();
+  const [seen, voided] = [new Set<string>(), new Set<string>()];
   const unknown = await filterInChunks(codes, (chunk) =>
     store.read(({ db }) =>
-      chunk.filter(
-        ([fingerprint]) =>
-          !seen.has(fingerprint) && seen.add(fingerprint) && !knownCode(db).get({ fingerprint }),
-      ),
+      chunk.filter(([fingerprint]) => {
+        if (seen.has(fingerprint)) return false;
+        seen.add(fingerprint);
+        const known = knownCode(db).get({ fingerprint });
+        if (known?.isVoided) voided.add(fingerprint);
+        return !known || (known.isVoided && options.reuseVoided);
+      }),
     ),
   );
-  const imported = options.dryRun || unknown.length === 0 ? unknown : await loadBatch(store, reward, unknown);
+  const imported =
+    options.dryRun || unknown.length === 0 ? unknown : await loadBatch(store, reward, unknown, voided);
   return {
     ...file,
     imported: imported.length,
     duplicates: codes.length - imported.length,
+    voided: voided.size,
     expiringSoon: imported.filter(([, , expiresOn]) => expiresOn !== null && expiresOn < fresh).length,
   };
 }

@@ -1,6 +1,5 @@
 import type { Day } from '@fitness/domain/rules/days';
 import { isWebLink, type CodeField } from '@fitness/domain/rules/giftCodes';
-import { readTypedNumber } from '@fitness/domain/rules/numbers';
 import type { ColumnMapping } from '@fitness/domain/schemas/giftCodes';
 import type { RevealedCode } from '@fitness/domain/schemas/rewards';
 
@@ -9,7 +8,7 @@ import type { Cell, Line } from './table.ts';
 export interface LineRules {
   mapping: ColumnMapping;
   today: Day;
-  reward: { faceCents: number | null; currency: string | null };
+  valueFault(value: string, cells: Cell[]): string | undefined;
   expiryOf(text: string): Day | null | undefined;
   /** The usual length of a column's cells, where most are as long as each other. */
   usualLength: Record<'code' | 'pin', number>;
@@ -25,6 +24,8 @@ const NAMES = { code: 'code', pin: 'PIN' };
 // `12E45` is a code; a spreadsheet writes a sign or a fraction.
 const SCIENTIFIC = /^\d([.,]\d+)?e[+-]\d+$|^\d[.,]\d+e\d+$/i;
 
+const NOTHING = /^(\p{Pd}+|n\/?a|none|null|no pin|not required)$/iu;
+
 const EMPTY: Cell = { text: '', numeric: false };
 
 /** Exports keep leading zeros by writing `="0042"` or `'0042`. */
@@ -36,33 +37,18 @@ function faultOf(field: 'code' | 'pin', { text, numeric }: Cell, usualLength: nu
     numeric && (!/^\d+$/.test(text) || text.length > MAX_EXACT_DIGITS || text.length < usualLength);
   if (lostDigits || SCIENTIFIC.test(text) || /^\d+\.0+$/.test(text) || text.startsWith('#'))
     return `A spreadsheet has damaged the ${name}. Format the column as text, and fill it again from the supplier's file.`;
-  if (text && (/[^\p{L}\p{N}\p{Zs}\p{Pd}!-~]|[;|<>]/u.test(text) || !/[\p{L}\p{N}]/u.test(text)))
+  if (text && (/[^\p{L}\p{N}\p{Zs}\p{Pd}!-~]|[;|<>]|\*\*/u.test(text) || !/[\p{L}\p{N}]/u.test(text)))
     return `The ${name} has a character that no ${name} has. Check it, or save the file as CSV UTF-8.`;
   return text.length > MAX_LENGTHS[field]
     ? `The ${name} is over ${MAX_LENGTHS[field]} characters long.`
     : undefined;
 }
 
-function valueFault(text: string, { faceCents, currency }: LineRules['reward']): string | undefined {
-  if (text === '' || faceCents === null) return undefined;
-  const digits = /\d(.*\d)?/.exec(text)?.[0] ?? '';
-  const readings = [false, true].map((whole) => readTypedNumber(digits, { whole }).value);
-  const named =
-    /\b[A-Z]{3}\b/.exec(text)?.[0] ?? (text.includes('€') ? 'EUR' : text.includes('£') ? 'GBP' : currency);
-  if (
-    named === currency &&
-    !text.startsWith('-') &&
-    readings.some((value) => value !== undefined && Math.round(value * 100) === faceCents)
-  )
-    return undefined;
-  return `The value differs from the reward's ${(faceCents / 100).toFixed(2)} ${currency}.`;
-}
-
 /** A reason never quotes a cell: with a wrong mapping, any of them may be a code. */
 export function readLine({ line, cells }: Line, rules: LineRules): ReadLine {
   const cell = (field: CodeField): Cell => {
     const { text, numeric } = cells[rules.mapping[field]] ?? EMPTY;
-    return { text: unguarded(text), numeric };
+    return NOTHING.test(text) ? EMPTY : { text: unguarded(text), numeric };
   };
   const linkAsCode = /^https?:/i.test(cell('code').text) && !cell('link').text;
   const [code, link] = linkAsCode ? [EMPTY, cell('code').text] : [cell('code'), cell('link').text];
@@ -75,7 +61,7 @@ export function readLine({ line, cells }: Line, rules: LineRules): ReadLine {
   const reason =
     faultOf('code', code, rules.usualLength.code) ??
     faultOf('pin', cell('pin'), rules.usualLength.pin) ??
-    valueFault(cell('value').text, rules.reward) ??
+    rules.valueFault(cell('value').text, cells) ??
     (expiresOn && expiresOn < rules.today ? `The code expired on ${expiresOn}.` : undefined);
   if (reason) return { line, reason };
   return {

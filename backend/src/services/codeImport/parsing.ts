@@ -1,13 +1,16 @@
-import { CODE_FIELDS, isWebLink, mask, MAX_IMPORT_ROWS, NO_COLUMN } from '@fitness/domain/rules/giftCodes';
-import type { ColumnMapping, ImportOptions, ImportReport } from '@fitness/domain/schemas/giftCodes';
+import { isWebLink, MAX_IMPORT_ROWS } from '@fitness/domain/rules/giftCodes';
+import type { ImportOptions, ImportReport } from '@fitness/domain/schemas/giftCodes';
 import type { RevealedCode } from '@fitness/domain/schemas/rewards';
 
+import { layoutOf } from './columns.ts';
 import { dateOrderOf, readExpiry } from './expiry.ts';
-import { mapHeadings } from './headings.ts';
+import { valueCheckFor, type FaceValue } from './faceValue.ts';
+import { isCurrencyHeading, unitIn } from './headings.ts';
 import { readLine, type LineRules, type ReadLine } from './lines.ts';
 import { findHeading, readTable, tooManyRows, type Line } from './table.ts';
 
-export interface ParseJob extends Pick<LineRules, 'today' | 'reward'> {
+export interface ParseJob extends Pick<LineRules, 'today'> {
+  reward: FaceValue;
   bytes: Uint8Array;
   options: ImportOptions;
 }
@@ -16,7 +19,7 @@ export interface ParsedFile extends Pick<ImportReport, 'question' | 'columns' | 
   accepted: Extract<ReadLine, { secret: RevealedCode }>[];
 }
 
-const MAX_COLUMNS = 50;
+const TABLE_WORD = /^((sub|grand )?totals?|sum|count|serial|notes?|end of \w+|gift cards?)(?![\w-])/i;
 const AMBIGUOUS_DATE = 'Say whether the day or the month comes first.';
 
 const textsOf = ({ cells }: Line): string[] => cells.map(({ text }) => text);
@@ -32,6 +35,7 @@ function usualLengthOf(lines: Line[], column: number): number {
 /** Titles, totals and headings that no template has: words without a digit, among codes that have digits. */
 function isProse(line: Line, column: number, codesHaveDigits: boolean): boolean {
   const text = line.cells[column]?.text ?? '';
+  if (TABLE_WORD.test(text)) return true;
   return (
     codesHaveDigits &&
     /\p{Ll}/u.test(text) &&
@@ -49,31 +53,10 @@ export async function parseCodeFile({ bytes, options, today, reward }: ParseJob)
   );
   if (lines.length > MAX_IMPORT_ROWS) throw tooManyRows();
 
-  const width = Math.min(
-    MAX_COLUMNS,
-    lines.reduce((most, { cells }) => Math.max(most, cells.length), headings.length),
-  );
-  const firsts = Array.from(
-    { length: width },
-    (_, column) => lines.find(({ cells }) => cells[column]?.text)?.cells[column]?.text ?? '',
-  );
-  const columns = firsts.map((first, column) => headings[column]?.slice(0, 40) || (first && mask(first)));
-
-  const guessed = { ...mapHeadings(headings), ...(!heading && { code: firsts.findIndex(Boolean) }) };
-  const mapping = Object.fromEntries(
-    CODE_FIELDS.map((field) => [field, options[field] ?? guessed[field]]),
-  ) as ColumnMapping;
+  const { columns, mapping, doubt } = layoutOf(headings, lines, options, today);
   const unread = { columns, mapping, accepted: [] };
-
-  // Without headings, a second column may be a PIN, and a code without its PIN is worthless.
-  const unnamed =
-    !heading &&
-    firsts.filter(Boolean).length > 1 &&
-    CODE_FIELDS.every((field) => options[field] === undefined);
-  if (unnamed || (mapping.code === NO_COLUMN && mapping.link === NO_COLUMN)) {
-    const reason = 'Say which column holds the code, or add a heading row such as "code,pin,expiry".';
-    return { ...unread, question: 'columns', refused: [{ line: table[0]?.line ?? 1, reason }] };
-  }
+  if (doubt)
+    return { ...unread, question: 'columns', refused: [{ line: table[0]?.line ?? 1, reason: doubt }] };
 
   const dates = lines.map(({ cells }) => cells[mapping.expiry]?.text ?? '');
   const dateOrder = options.dateOrder ?? dateOrderOf(dates);
@@ -84,11 +67,16 @@ export async function parseCodeFile({ bytes, options, today, reward }: ParseJob)
     return { ...unread, question: 'dateOrder', refused };
   }
 
-  const expiries = new Map([...new Set(dates)].map((text) => [text, readExpiry(text, dateOrder)]));
+  const expiries = new Map([...new Set(['', ...dates])].map((text) => [text, readExpiry(text, dateOrder)]));
+  const checkValue = valueCheckFor(reward);
+  const [unit, currencyColumn] = [
+    unitIn(headings[mapping.value] ?? ''),
+    headings.findIndex(isCurrencyHeading),
+  ];
   const rules: LineRules = {
     mapping,
     today,
-    reward,
+    valueFault: (value, cells) => checkValue(value, `${unit} ${cells[currencyColumn]?.text ?? ''}`),
     expiryOf: (text) => expiries.get(text),
     usualLength: { code: usualLengthOf(lines, mapping.code), pin: usualLengthOf(lines, mapping.pin) },
   };

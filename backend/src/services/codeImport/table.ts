@@ -46,13 +46,20 @@ function readText(bytes: Uint8Array): Line[] {
   if (text.includes('\0'))
     throw unreadable('This is not a CSV, TSV, text or xlsx file. Save it as one of those.');
 
-  const head = (delimiter: string): string[][] =>
-    Papa.parse<string[]>(text, { delimiter, preview: SPARE_ROWS, skipEmptyLines: 'greedy' }).data;
+  const head = (delimiter?: string): Papa.ParseResult<string[]> =>
+    Papa.parse<string[]>(text, {
+      delimiter,
+      delimitersToGuess: DELIMITERS,
+      preview: SPARE_ROWS,
+      skipEmptyLines: 'greedy',
+    });
   // A title row misleads a guess by field counts, so the delimiter that splits a heading row comes first.
   const delimiter =
-    DELIMITERS.find((mark) => head(mark).some((row) => row.length > 1 && isHeadingRow(row))) ??
-    (head('\0').every(([first = '']) => isWebLink(first.trim()) || isHeadingRow([first])) ? '\0' : undefined);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, delimitersToGuess: DELIMITERS });
+    DELIMITERS.find((mark) => head(mark).data.some((row) => row.length > 1 && isHeadingRow(row))) ??
+    (head('\0').data.every(([first = '']) => isWebLink(first.trim()) || isHeadingRow([first]))
+      ? '\0'
+      : head().meta.delimiter);
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
 
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) throw unreadable(`Line ${(broken.row ?? 0) + 1} has a quotation mark that is not closed.`);

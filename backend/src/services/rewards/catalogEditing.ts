@@ -4,7 +4,7 @@ import type { Body } from '@fitness/domain/schemas/api';
 import type { Reward } from '@fitness/domain/schemas/rewards';
 import { and, count, eq } from 'drizzle-orm';
 
-import { hasBatches } from './batches.ts';
+import { isPoolInUse } from './batches.ts';
 import { loadReward } from './catalog.ts';
 import { recordAction } from './trail.ts';
 import { clash, invalid, Problem } from '../../core/errors.ts';
@@ -78,10 +78,10 @@ export function editReward(
     });
 
   const revalued = wanted.faceCents !== before.faceCents || wanted.currency !== before.currency;
-  if (revalued && before.faceCents !== null && hasBatches(ctx, id)) {
+  if (revalued && before.faceCents !== null && isPoolInUse(ctx, id)) {
     throw clash('pool_has_codes', {
       field: 'faceCents',
-      message: 'Its codes are worth the old value. Create a new reward for the new one.',
+      message: 'Its codes or pending requests have the old value. Create a new reward for the new one.',
     });
   }
 

@@ -49,12 +49,14 @@ export function sendCode(
   request: RedemptionRow,
   typed: TypedCode,
 ): Pick<RedemptionRow, 'codesSent' | 'expiresOn'> {
+  const isTyped = Boolean(typed.code ?? typed.link);
+  if (!isTyped && (typed.pin || typed.expiresOn))
+    throw invalid({ field: 'code', message: 'A PIN or an expiry needs its code or link' });
   const earlier = findCode(ctx, request);
   if (earlier?.sentAt)
     ctx.db.update(giftCodes).set({ replacedAt: ctx.now }).where(eq(giftCodes.id, earlier.id)).run();
 
-  const { id, expiresOn } =
-    typed.code || typed.link ? storeTypedCode(ctx, request, typed) : takePooledCode(ctx, request);
+  const { id, expiresOn } = isTyped ? storeTypedCode(ctx, request, typed) : takePooledCode(ctx, request);
   ctx.db.update(giftCodes).set({ sentAt: ctx.now }).where(eq(giftCodes.id, id)).run();
   return { codesSent: request.codesSent + 1, expiresOn: expiresOn === NEVER ? null : expiresOn };
 }
