@@ -11,7 +11,7 @@
       #root {
         height: 100%;
         margin: 0;
-        background: #e5e7eb;
+        background: #f8fafc;
       }
       body {
         overflow: hidden;

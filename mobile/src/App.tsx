@@ -12,7 +12,7 @@ import { host } from './services/device/host';
 import { recorder } from './services/recorder';
 import { loadTokens } from './services/signIn';
 import { signInStore } from './stores/signInStore';
-import { colors, COLUMN_WIDTH } from './theme/tokens';
+import { colors } from './theme/tokens';
 
 onlineManager.setEventListener(host.watchConnection);
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
@@ -23,7 +23,7 @@ loadTokens().catch(() => signInStore.setState({ tokens: null }));
 export function App(): ReactElement {
   const tokens = signInStore((state) => state.tokens);
   return (
-    <View style={styles.column}>
+    <View style={styles.app}>
       <SafeAreaProvider>
         <CrashBoundary>
           {tokens !== undefined && (
@@ -39,11 +39,5 @@ export function App(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    marginHorizontal: 'auto',
-    backgroundColor: colors.page,
-  },
+  app: { flex: 1, backgroundColor: colors.page },
 });

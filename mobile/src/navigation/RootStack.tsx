@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ComponentType, type ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { IconButton } from '../components/ui/IconButton';
 import { t } from '../i18n';
@@ -13,7 +14,7 @@ import { Tabs } from './Tabs';
 import { titleBar } from './titleBar';
 import { SignInScreen } from '../screens/accounts/SignInScreen';
 import { useReducedMotion } from '../theme/motion';
-import { colors } from '../theme/tokens';
+import { colors, COLUMN_WIDTH, DESK_WIDTH } from '../theme/tokens';
 
 type Props = { user: User | null };
 
@@ -30,6 +31,13 @@ const theme = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page, border: colors.line },
 };
 
+const column = (maxWidth: number): ViewStyle => ({
+  flex: 1,
+  width: '100%',
+  maxWidth,
+  marginHorizontal: 'auto',
+});
+
 /** Registers only the screens that the sign-in state and the role allow. */
 export function RootStack({ user }: Props): ReactElement {
   const still = useReducedMotion();
@@ -45,7 +53,7 @@ export function RootStack({ user }: Props): ReactElement {
         screenLayout={framed}
         screenOptions={{
           ...titleBar,
-          cardStyle: { flex: 1 },
+          cardStyle: column(COLUMN_WIDTH),
           ...(still && { animation: 'none' }),
           headerLeft: ({ onPress }) => (
             <IconButton
@@ -87,7 +95,10 @@ export function RootStack({ user }: Props): ReactElement {
                   key={name}
                   name={name}
                   component={screenNamed(`${name}Screen`) as ComponentType}
-                  options={{ title: PAGES[name].title }}
+                  options={{
+                    title: PAGES[name].title,
+                    ...(PAGES[name].wide && { cardStyle: column(DESK_WIDTH) }),
+                  }}
                 />
               ),
             )}

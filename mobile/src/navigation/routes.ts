@@ -54,7 +54,7 @@ export type RootRoutes = PageRoutes & {
 };
 
 /** The pages above the tabs. Each is the screen of its name; one under `admin` is for operators only. */
-export const PAGES: Record<keyof PageRoutes, { path: string; title: string }> = {
+export const PAGES: Record<keyof PageRoutes, { path: string; title: string; wide?: true }> = {
   Community: { path: 'communities/:id', title: t('communities.title') },
   Challenge: { path: 'challenges/:id', title: t('challenges.title') },
   Picker: { path: 'add', title: t('choosing.title') },
@@ -76,10 +76,10 @@ export const PAGES: Record<keyof PageRoutes, { path: string; title: string }> = 
   Studio: { path: 'creator/studio/:id', title: t('creator.title') },
   CommunityEditor: { path: 'creator/community/:id?', title: t('communities.title') },
   ChallengeEditor: { path: 'creator/challenge/:communityId/:id?', title: t('creator.editor') },
-  Admin: { path: 'admin', title: t('admin.title') },
+  Admin: { path: 'admin', title: t('admin.title'), wide: true },
   RewardEditor: { path: 'admin/reward/:id?', title: t('admin.catalog.editor') },
-  Codes: { path: 'admin/codes/:id', title: t('admin.codes.title') },
-  Accounts: { path: 'admin/accounts', title: t('admin.control.accounts') },
+  Codes: { path: 'admin/codes/:id', title: t('admin.codes.title'), wide: true },
+  Accounts: { path: 'admin/accounts', title: t('admin.control.accounts'), wide: true },
 };
 
 export const PAGE_NAMES = Object.keys(PAGES) as (keyof PageRoutes)[];

@@ -37,6 +37,7 @@ export const shadow = {
 } as const;
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 480;
+export const DESK_WIDTH = 840;
 
 export const typography = {
   display: { fontSize: 30, fontWeight: '700' },

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useCatalogChange } from '../../hooks/rewards/useOperator';
 import { t } from '../../i18n';
-import { formatInstant } from '../../i18n/dates';
+import { formatDay, formatInstant } from '../../i18n/dates';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -42,19 +42,27 @@ function BatchButton({ id, step }: { id: string; step: 'confirm' | 'void' }): Re
   );
 }
 
-export function BatchCard({ batch: { id, state, size, free, createdAt } }: Props): ReactElement {
+export function BatchCard({
+  batch: { id, state, size, free, reserved, firstExpiry, createdAt },
+}: Props): ReactElement {
+  const isVoided = state === 'voided' || state === 'writtenOff';
+  const notes = [
+    formatInstant(createdAt),
+    reserved > 0 && t('admin.codes.reserved', { count: reserved }),
+    firstExpiry && t('admin.codes.firstExpiry', { date: formatDay(firstExpiry, { dateStyle: 'medium' }) }),
+  ];
   return (
     <Card>
       <Headline
         icon="layers"
         accent="indigo"
         title={t('admin.codes.batch', { free, size })}
-        note={formatInstant(createdAt)}
+        note={notes.filter(Boolean).join(' · ')}
       >
-        {state === 'voided' && <Pill accent="grey" label={t('admin.codes.voided')} />}
+        {isVoided && <Pill accent="grey" label={t('admin.codes.voided')} />}
         {state === 'held' && <Pill accent="amber" label={t('admin.codes.held')} />}
       </Headline>
-      {state !== 'voided' && (
+      {!isVoided && free + reserved > 0 && (
         <Row>
           {state === 'held' && <BatchButton id={id} step="confirm" />}
           <BatchButton id={id} step="void" />

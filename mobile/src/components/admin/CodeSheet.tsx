@@ -45,11 +45,12 @@ export function CodeSheet({
     <ConfirmSheet
       title={t('admin.queue.forMember', { title, name: memberName })}
       unsaved={formState.isDirty}
-      action={t('admin.queue.send')}
+      action={t(isPending ? 'admin.queue.send' : 'admin.queue.replace')}
       status={isPending ? fulfil : replace}
       onConfirm={() => submit()}
       onClose={onClose}
     >
+      {!isPending && <Text>{t('admin.queue.replaceHelp')}</Text>}
       {delivery === 'pool' && <Text variant="note">{t('admin.queue.fromPool')}</Text>}
       {fields.map((name) => (
         <BoundField
@@ -62,6 +63,7 @@ export function CodeSheet({
           autoComplete="off"
         />
       ))}
+      <Text variant="note">{t('admin.queue.noteHelp')}</Text>
     </ConfirmSheet>
   );
 }

@@ -14,6 +14,7 @@ import { MenuChip } from '../ui/MenuChip';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
 
 type Props = { importer: CodeImport; draft: NonNullable<CodeImport['draft']>; onImported: () => void };
 
@@ -22,11 +23,12 @@ export function ImportPreview({
   draft: { name, options, report },
   onImported,
 }: Props): ReactElement {
-  const { question, columns, mapping, imported, duplicates, refused, expiringSoon } = report;
+  const { question, columns, mapping, imported, duplicates, refused, expiringSoon, voided } = report;
   const columnName = (column: number): string =>
     column === NO_COLUMN
       ? t('admin.codes.noColumn')
       : columns[column] || t('admin.codes.column', { number: column + 1 });
+  const leftOut = columns.filter((heading, column) => heading && !Object.values(mapping).includes(column));
   return (
     <Card>
       <Text variant="heading">{name}</Text>
@@ -61,6 +63,17 @@ export function ImportPreview({
           />
         ))}
       </Row>
+      {leftOut.length > 0 && (
+        <Text variant="note">{t('admin.codes.leftOut', { columns: leftOut.join(', ') })}</Text>
+      )}
+      {voided > 0 && (
+        <Toggle
+          label={t('admin.codes.reuseVoided', { count: voided })}
+          on={options.reuseVoided ?? false}
+          busy={importer.busy}
+          onChange={(reuseVoided) => importer.correct({ reuseVoided })}
+        />
+      )}
       {report.sample.map(({ line, masked, hasPin, expiresOn }) => (
         <Fact
           key={line}

@@ -9,6 +9,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useJustShifted } from '../../hooks/useJustShifted';
 import { t } from '../../i18n';
 import { Blank } from '../ui/Blank';
+import { Button } from '../ui/Button';
 import { ChipRow } from '../ui/ChipRow';
 import { Choices } from '../ui/Choices';
 import { FigureCard } from '../ui/FigureCard';
@@ -25,7 +26,8 @@ export function QueueList({ children }: PropsWithChildren): ReactElement {
   const figures = useFigures().data;
   const hasMoved = useJustShifted(queue.data);
   // Only what is on show can be acted on.
-  const selected = queue.data?.filter(({ id, status }) => status === 'pending' && ticked.includes(id)) ?? [];
+  const pending = queue.data?.filter(({ status }) => status === 'pending') ?? [];
+  const selected = pending.filter(({ id }) => ticked.includes(id));
   const labelOf = (value: QueueView): string =>
     t(`admin.queue.views.${value}`) +
     (value === 'problems' && figures?.problems ? ` (${figures.problems})` : '');
@@ -75,6 +77,17 @@ export function QueueList({ children }: PropsWithChildren): ReactElement {
         <ChipRow>
           <Choices values={QUEUE_VIEWS} value={view} labelOf={labelOf} onChange={setView} />
         </ChipRow>
+        {pending.length > 1 && (
+          <Row>
+            <Button
+              look="plain"
+              label={t(selected.length > 0 ? 'admin.queue.selectNone' : 'admin.queue.selectAll')}
+              onPress={() =>
+                setTicked(selected.length > 0 ? [] : pending.slice(0, MAX_BULK).map(({ id }) => id))
+              }
+            />
+          </Row>
+        )}
       </PagedList>
       <BulkDock selected={selected} onDone={() => setTicked([])} />
     </>

@@ -3,6 +3,7 @@ import type { QueuedRequest } from '@fitness/domain/schemas/queue';
 import { useState, type ReactElement } from 'react';
 
 import { CodeSheet } from './CodeSheet';
+import { useAccount } from '../../hooks/accounts/useAccount';
 import { useDecision } from '../../hooks/rewards/useOperator';
 import { t } from '../../i18n';
 import { announce } from '../../services/toasts';
@@ -11,6 +12,7 @@ import { Failure } from '../ui/Failure';
 import { IconButton } from '../ui/IconButton';
 import { PromptSheet } from '../ui/PromptSheet';
 import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 
 type Props = { request: QueuedRequest; hasMoved: boolean };
 
@@ -23,17 +25,20 @@ export function RequestActions({ request, hasMoved }: Props): ReactElement | nul
   const title = t('admin.queue.forMember', { title: request.title, name: request.memberName });
   const params = { id };
   const onClose = (): void => setSheet(undefined);
-  const fromPool = status === 'pending' && request.delivery === 'pool' && !request.flags.includes('noCode');
+  const isOwn = useAccount().userId === request.userId;
+  const canSend = status === 'pending' && !isOwn;
+  const fromPool = canSend && request.delivery === 'pool' && !request.flags.includes('noCode');
   const sendPooled = (): void =>
     fulfil.mutate(
       { params, body: {} },
       { onSuccess: () => announce('success', t('admin.queue.sent', { title })) },
     );
 
-  if (status === 'rejected') return null;
+  if (status === 'rejected' || (status === 'fulfilled' && isOwn)) return null;
   return (
     <>
       <Failure of={fulfil} />
+      {isOwn && status === 'pending' && <Text variant="note">{t('admin.queue.own')}</Text>}
       <Row>
         {status === 'pending' && (
           <Button grow look="soft" label={t('admin.queue.reject')} onPress={() => setSheet('reject')} />
@@ -57,7 +62,7 @@ export function RequestActions({ request, hasMoved }: Props): ReactElement | nul
             onPress={() => setSheet('code')}
           />
         )}
-        {status === 'pending' && !fromPool && (
+        {canSend && !fromPool && (
           <Button grow label={t('admin.queue.fulfil')} onPress={() => setSheet('code')} />
         )}
         {status === 'fulfilled' && request.kind === 'gift_card' && (

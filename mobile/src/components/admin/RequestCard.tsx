@@ -7,6 +7,7 @@ import { RequestActions } from './RequestActions';
 import { RequestSignals } from './RequestSignals';
 import { t } from '../../i18n';
 import { formatInstant } from '../../i18n/dates';
+import { faceValueOf } from '../../i18n/money';
 import { colors } from '../../theme/tokens';
 import { Timeline } from '../rewards/Timeline';
 import { Card } from '../ui/Card';
@@ -35,7 +36,10 @@ export function RequestCard({ request, selected, hasMoved, onSelect }: Props): R
         )}
         <View style={styles.lines}>
           <Text variant="title">{title}</Text>
-          <Text variant="note">{`${memberName} · ${formatInstant(request.createdAt)}`}</Text>
+          <Text variant="note">{memberName}</Text>
+          <Text variant="note">
+            {[faceValueOf(request), formatInstant(request.createdAt)].filter(Boolean).join(' · ')}
+          </Text>
         </View>
         <CoinPill coins={request.coins} />
       </Row>

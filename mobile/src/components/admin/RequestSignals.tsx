@@ -25,7 +25,7 @@ export function RequestSignals({ request: { memberSince, shares, flags } }: Prop
         })}
       />
       {shares ? (
-        SHARES.map((share) => (
+        SHARES.filter((share) => share === 'manual' || shares[share] > 0).map((share) => (
           <Pill
             key={share}
             {...look(share)}

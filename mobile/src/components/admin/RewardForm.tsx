@@ -73,6 +73,7 @@ export function RewardForm({ reward, onCreated, children }: Props): ReactElement
           <BoundChoices
             control={control}
             name="kind"
+            label={t('admin.catalog.kind')}
             values={REWARD_KINDS}
             labelOf={(kind) => t(`admin.catalog.kinds.${kind}`)}
           />
@@ -81,6 +82,7 @@ export function RewardForm({ reward, onCreated, children }: Props): ReactElement
           <BoundChoices
             control={control}
             name="delivery"
+            label={t('admin.catalog.delivery')}
             values={DELIVERIES}
             labelOf={(way) => t(`admin.catalog.deliveries.${way}`)}
           />

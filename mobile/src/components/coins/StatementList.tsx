@@ -1,6 +1,7 @@
 import { LEDGER_REASONS, type LedgerReason } from '@fitness/domain/schemas/coins';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
+import { EarnButton } from './EarnButton';
 import { LedgerCard } from './LedgerCard';
 import { MonthsCard } from './MonthsCard';
 import { useLedger } from '../../hooks/rewards/useRewards';
@@ -17,7 +18,11 @@ export function StatementList({ children }: PropsWithChildren): ReactElement {
     <PagedList
       pages={ledger}
       render={(row) => <LedgerCard row={row} />}
-      blank={<Blank icon="wallet-outline" title={t('coins.none')} help={t('coins.noneHelp')} />}
+      blank={
+        <Blank icon="wallet-outline" title={t('coins.none')} help={t('coins.noneHelp')}>
+          <EarnButton />
+        </Blank>
+      }
     >
       {children}
       <MonthsCard />

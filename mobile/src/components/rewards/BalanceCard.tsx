@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { SavingGoal } from './SavingGoal';
 import { t } from '../../i18n';
+import { EarnButton } from '../coins/EarnButton';
 import { Card } from '../ui/Card';
 import { Headline } from '../ui/Headline';
 import { Notice } from '../ui/Notice';
@@ -25,6 +26,7 @@ export function BalanceCard({ standing }: Props): ReactElement {
         <Pill accent="indigo" label={t('rewards.left', { count: left, max: WEEKLY_REDEMPTIONS })} />
       </Headline>
       {standing.savingFor && <SavingGoal reward={standing.savingFor} standing={standing} />}
+      {standing.coins === 0 && <EarnButton />}
       {standing.paused && <Notice accent="amber" icon="pause-circle" text={t('rewards.obstacles.paused')} />}
     </Card>
   );

@@ -78,15 +78,19 @@ export function CatalogList({ standing, children }: Props): ReactElement {
           labelOf={(order) => t(`rewards.orders.${order}`)}
           onChange={(order) => change({ order })}
         />
-        {categories.map((category) => (
-          <Chip
-            key={category}
-            label={t(`rewards.categories.${category}`)}
-            chosen={filter.category === category}
-            onPress={() => change({ category: filter.category === category ? null : category })}
-          />
-        ))}
       </ChipRow>
+      {categories.length > 1 && (
+        <ChipRow>
+          {categories.map((category) => (
+            <Chip
+              key={category}
+              label={t(`rewards.categories.${category}`)}
+              chosen={filter.category === category}
+              onPress={() => change({ category: filter.category === category ? null : category })}
+            />
+          ))}{' '}
+        </ChipRow>
+      )}
       <SampleNotice />
     </PagedList>
   );

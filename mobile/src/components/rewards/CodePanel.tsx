@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 
 import { useReveal } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
@@ -46,7 +46,7 @@ export function CodePanel({ id }: Props): ReactElement {
                 <Text variant="caption" color={colors.muted}>
                   {what}
                 </Text>
-                <Text variant="title" selectable>
+                <Text variant="title" selectable style={styles.code}>
                   {text}
                 </Text>
               </View>
@@ -63,6 +63,7 @@ export function CodePanel({ id }: Props): ReactElement {
       {secret.link && (
         <Button look="soft" label={t('wallet.open')} onPress={() => Linking.openURL(secret.link ?? '')} />
       )}
+      <Button look="plain" label={t('wallet.hideCode')} onPress={reveal.reset} />
     </>
   );
 }
@@ -75,4 +76,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
   },
   lines: { flex: 1 },
+  // Tells 0 from O, and 1 from l.
+  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });

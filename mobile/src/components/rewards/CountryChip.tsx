@@ -1,4 +1,4 @@
-import { COUNTRY_NAMES } from '@fitness/domain/rules/countries';
+import { COUNTRY_NAMES, OTHER_COUNTRY_NAMES } from '@fitness/domain/rules/countries';
 import { useState, type ReactElement } from 'react';
 
 import { useSaveProfile } from '../../hooks/accounts/useProfile';
@@ -31,7 +31,7 @@ export function CountryChip({ country }: Props): ReactElement {
         <SearchSheet
           title={t('rewards.chooseCountry')}
           searchLabel={t('rewards.searchCountries')}
-          options={servedFirst()}
+          options={servedFirst().map(([code, name]) => [code, name, OTHER_COUNTRY_NAMES[code] ?? ''])}
           value={country}
           status={save}
           onChoose={(code) => save.mutate({ body: { country: code } }, { onSuccess: () => setOpen(false) })}

@@ -5,7 +5,9 @@ import { useState, type ReactElement } from 'react';
 
 import { useRedeem } from '../../hooks/rewards/useRedeem';
 import { t } from '../../i18n';
+import { buzzSuccess } from '../../services/device/haptics';
 import { isRefusal } from '../../services/failure';
+import { announce } from '../../services/toasts';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Fact } from '../ui/Fact';
 import { Field } from '../ui/Field';
@@ -29,7 +31,11 @@ export function RedeemSheet({ reward, standing, onRedeemed, onClose }: Props): R
     setTried(true);
     if (lacksAddress) return;
     redeem.mutate(isItem ? address : undefined, {
-      onSuccess: onRedeemed,
+      onSuccess() {
+        buzzSuccess();
+        announce('success', t('rewards.requested', reward));
+        onRedeemed();
+      },
       // The price on show changes only together with the refusal that says so.
       onError(error) {
         if (isRefusal(error) && error.problem?.code === 'price_changed')
@@ -59,7 +65,7 @@ export function RedeemSheet({ reward, standing, onRedeemed, onClose }: Props): R
       />
       <Fact
         label={t('rewards.requestsLeft')}
-        value={String(WEEKLY_REDEMPTIONS - recentRequests.length - 1)}
+        value={t('rewards.afterThis', { count: WEEKLY_REDEMPTIONS - recentRequests.length - 1 })}
       />
       {isItem && (
         <>

@@ -16,7 +16,7 @@ export function RewardArt({ reward, caption, height }: Props): ReactElement {
   return (
     <View style={[styles.art, { minHeight: height, backgroundColor: tint }]}>
       {reward.imageUrl ? (
-        <Picture url={reward.imageUrl} style={StyleSheet.absoluteFill} />
+        <Picture url={reward.imageUrl} resizeMode="contain" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon name={icon} size={height / 3} color={bright} />
       )}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '../../i18n';
+import { reasonAgainst } from '../../i18n/obstacles';
 import { space } from '../../theme/tokens';
 import { Bar } from '../ui/Bar';
 import { Row } from '../ui/Row';
@@ -13,14 +14,14 @@ import { Text } from '../ui/Text';
 
 type Props = { reward: Reward; standing: Standing };
 
-export function SavingGoal({ reward, standing: { coins, coinsADay } }: Props): ReactElement {
+export function SavingGoal({ reward, standing }: Props): ReactElement {
+  const { coins, coinsADay } = standing;
   const navigation = useNavigation();
   const label = t('rewards.savingFor', { title: reward.title });
   const days = daysToSave(reward.coinCost - coins, coinsADay);
-  const outlook = reward.archived
-    ? t('rewards.obstacles.archived')
-    : coins >= reward.coinCost
-      ? t('rewards.enough')
+  const outlook =
+    reward.archived || reward.stock < 1 || coins >= reward.coinCost
+      ? (reasonAgainst(reward, standing, true) ?? t('rewards.enough'))
       : days !== null && t('rewards.estimate', { count: days });
   return (
     <Tappable style={styles.goal} onPress={() => navigation.navigate('Reward', { id: reward.id })}>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { t } from '../../i18n';
-import { colors, radius, shadow, space } from '../../theme/tokens';
+import { colors, COLUMN_WIDTH, radius, shadow, space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
@@ -12,12 +12,12 @@ import { Text } from '../ui/Text';
 
 const config: ToastConfig = {
   success: ({ text1, isVisible }) => (
-    <View style={styles.toast}>
+    <View style={[styles.toast, styles.notice]}>
       {isVisible && text1 ? <Notice accent="green" icon="checkmark-circle" text={text1} /> : null}
     </View>
   ),
   error: ({ text1, isVisible }) => (
-    <View style={styles.toast}>{isVisible && text1 ? <Notice text={text1} /> : null}</View>
+    <View style={[styles.toast, styles.notice]}>{isVisible && text1 ? <Notice text={text1} /> : null}</View>
   ),
   undo: ({ text1, isVisible, hide, props }: ToastConfigParams<{ undo(): void }>) =>
     isVisible && (
@@ -45,6 +45,13 @@ export function Toasts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '92%', borderRadius: radius.button, boxShadow: shadow.raised },
+  // A notice lies over the title bar, whose back button must still work.
+  notice: { pointerEvents: 'none' },
+  toast: {
+    width: '92%',
+    maxWidth: COLUMN_WIDTH - space.xxl,
+    borderRadius: radius.button,
+    boxShadow: shadow.raised,
+  },
   undo: { backgroundColor: colors.text, padding: space.sm, paddingLeft: space.lg },
 });

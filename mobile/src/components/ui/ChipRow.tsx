@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { space } from '../../theme/tokens';
+import { Row } from './Row';
+import { COLUMN_WIDTH, space } from '../../theme/tokens';
 
-/** Scrolls sideways, out to the edges of the page. */
+/** Scrolls sideways, out to the edges of the page. At a desk it wraps, since a mouse can't swipe. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  if (useWindowDimensions().width > COLUMN_WIDTH) return <Row wrap>{children}</Row>;
   return (
     <ScrollView
       horizontal

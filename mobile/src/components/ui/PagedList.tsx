@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Failure } from './Failure';
 import { Unloaded } from './Unloaded';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { space } from '../../theme/tokens';
 
@@ -33,8 +34,10 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   useRefreshOnFocus(pages.refetch);
+  const pull = usePullToRefresh(() => pages.refetch());
   return (
     <FlashList
+      {...pull}
       data={pages.data}
       keyExtractor={({ id }) => id}
       // The key keeps a recycled row from showing another item's state, such as a revealed code.

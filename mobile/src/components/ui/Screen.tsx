@@ -1,20 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '../../theme/tokens';
 
-type Props = PropsWithChildren<{ untitled?: boolean }>;
+type Props = PropsWithChildren<{ untitled?: boolean; pull?: RefreshControlProps }>;
 
 const PLUS_BUTTON_ROOM = 88;
 
 /** A scrolling page. `untitled` is for one with no title bar above it. */
-export function Screen({ untitled, children }: Props): ReactElement {
+export function Screen({ untitled, pull, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
+      refreshControl={pull && <RefreshControl {...pull} />}
       style={styles.page}
       contentContainerStyle={[
         styles.content,

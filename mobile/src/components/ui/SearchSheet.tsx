@@ -6,11 +6,13 @@ import { Failure } from './Failure';
 import { Row } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { t } from '../../i18n';
 
 type Props = {
   title: string;
   searchLabel: string;
-  options: [value: string, label: string][];
+  options: [value: string, label: string, ...otherNames: string[]][];
   value: string | null;
   status: { error: Error | null };
   onChoose: (value: string) => void;
@@ -30,13 +32,13 @@ export function SearchSheet({
   onClose,
 }: Props): ReactElement {
   const [search, setSearch] = useState('');
-  const matches = options.filter((option) => matchesSearch(option.join(' '), search)).slice(0, SHOWN);
+  const matches = options.filter((option) => matchesSearch(option.join(' '), search));
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchField label={searchLabel} value={search} onChange={setSearch} />
       <Failure of={status} />
       <Row wrap>
-        {matches.map(([option, label]) => (
+        {matches.slice(0, SHOWN).map(([option, label]) => (
           <Chip
             key={option}
             role="radio"
@@ -46,6 +48,10 @@ export function SearchSheet({
           />
         ))}
       </Row>
+      {matches.length === 0 && <Text variant="note">{t('common.noMatch')}</Text>}
+      {matches.length > SHOWN && (
+        <Text variant="note">{t('common.typeForMore', { count: matches.length - SHOWN })}</Text>
+      )}
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { Unloaded } from '../../components/ui/Unloaded';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { useRecording } from '../../hooks/activities/useRecording';
 import { useChoosing, useStoredChallenges } from '../../hooks/challenges/useChoosing';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 
@@ -30,13 +31,14 @@ export function TodayScreen({ route }: Props): ReactElement {
   const isRecording = useRecording() !== null;
   useRefreshOnFocus(query.refetch);
   useRefreshOnFocus(profile.refetch);
+  const pull = usePullToRefresh(() => Promise.all([query.refetch(), profile.refetch()]));
   if (!choosing || !profile.data) return <Unloaded query={choosing ? profile : query} />;
 
   const { today } = choosing;
   const view = route.params?.view ?? 'challenges';
   return (
     <>
-      <Screen>
+      <Screen pull={pull}>
         <Segments
           values={VIEWS}
           value={view}
