@@ -217,3 +217,45 @@ test("offline, one's communities' challenges are searched, added and reordered, 
   await page.context().setOffline(false);
   await expect.poll(() => todayTitles(member)).toEqual(['Quiet time', 'Twenty pages']);
 });
+
+test('a double tap adds once and removes once, and a failing server leaves the stored challenges to choose from', async ({
+  page,
+  world,
+}) => {
+  const member = await world.member();
+  for (const title of ['First', 'Second', 'Third']) await member.take(await world.challenge({ title }));
+  await world.challenge({ title: 'Quiet time', kind: 'meditation' });
+  await signIn(page, member);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Quiet time'));
+  await page.context().route(/\/challenges\?.*sort=/, (route) => route.fulfill({ status: 500 }));
+
+  await button(page, 'Manage').click();
+  await button(page, 'Remove First').dblclick({ delay: 60 });
+  await button(page, 'Add').click();
+  await sees(page, /^The server isn't answering/);
+  await button(page, 'Add Quiet time').dblclick({ delay: 60 });
+  await button(page, 'Done').dblclick({ delay: 60 });
+  await sees(page, '0 of 3 done');
+  await expect.poll(() => todayTitles(member)).toEqual(['Second', 'Third', 'Quiet time']);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger drags a challenge by its handle', async ({ page, world }) => {
+    const member = await world.member();
+    for (const title of ['First', 'Second']) await member.take(await world.challenge({ title }));
+    await signIn(page, member);
+    await button(page, 'Manage').click();
+    await button(page, 'Drag First').tap({ trial: true });
+    const { x, y } = (await button(page, 'Drag First').boundingBox())!;
+    const screen = await page.context().newCDPSession(page);
+    for (let moved = 0; moved <= 140; moved += 7)
+      await screen.send('Input.dispatchTouchEvent', {
+        type: moved ? 'touchMove' : 'touchStart',
+        touchPoints: [{ x: x + 20, y: y + 20 + moved }],
+      });
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect.poll(() => todayTitles(member)).toEqual(['Second', 'First']);
+  });
+});

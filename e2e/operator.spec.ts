@@ -62,7 +62,7 @@ test('the queue shows fraud signals, sends in one tap, acts on many and replaces
   await inspect(page, 'problem');
   await button(page, 'Replace code').click();
   await inspect(page, 'replace');
-  await confirm(page, 'Send');
+  await confirm(page, 'Replace code');
   await sees(page, 'No requests match');
   expect(await reader.reveal(first)).toMatchObject({ code: 'CODE-3' });
   expect((await (await world.operator()).call('GET /admin/figures')).faceValues).toMatchObject([

@@ -1,4 +1,5 @@
 import { browseStored, CHALLENGE_ORDERS, type ChallengeFilter } from '@fitness/domain/rules/browsing';
+import { hasRoomFor, planOfDay, realCoinGain } from '@fitness/domain/rules/dayPlan';
 import { fitOf } from '@fitness/domain/rules/fit';
 import type { Kind } from '@fitness/domain/rules/kinds';
 import type { Sent } from '@fitness/domain/schemas/api';
@@ -255,4 +256,56 @@ test('a goal is found by its figure, and an easy copy of an added challenge is n
     { title: 'Long walk' },
   ]);
   expect((await member.call('GET /challenges/suggested')).items).toMatchObject([{ title: 'Longer walk' }]);
+});
+
+test('a kind is found by the words that people use for it, and a letter without its stroke', async () => {
+  const world = await testWorld();
+  const member = await world.member();
+  await world.challenge({ title: 'Tromsø to Łódź', kind: 'walk' });
+  await world.challenge({ title: 'Quiet time', kind: 'meditation' });
+  const search = async (q: string) => titlesOf(await member.call('GET /challenges', { query: { q } }));
+  expect([await search('walking tromso lodz'), await search('meditate')]).toEqual([
+    ['Tromsø to Łódź'],
+    ['Quiet time'],
+  ]);
+});
+
+test("coins that a removed challenge has paid count against today's cap, and it keeps its slot", async () => {
+  const world = await testWorld({ env: { DAILY_COIN_CAP: '25' } });
+  const member = await world.member();
+  const [paid, next] = [
+    await world.challenge({ coinReward: 20 }),
+    await world.challenge({ kind: 'meditation' }),
+  ];
+  await member.take(paid);
+  await member.log('reading', 20);
+  await member.remove(paid);
+  expect(realCoinGain(next, await member.today(), '2027-03-11')).toEqual({ usual: 10, today: 5 });
+
+  await member.add(next);
+  expect(planOfDay(await member.today(), undefined)).toMatchObject({ coins: 25, overCap: true });
+  expect((await member.log('meditation', 20)).grants).toMatchObject([{ coinsGranted: 5 }]);
+
+  for (let goal = 100; hasRoomFor('another', await member.today()); goal++)
+    await member.add(await world.challenge({ goal }));
+  expect((await member.today()).challenges).toHaveLength(29);
+  await expect(member.add(await world.challenge())).rejects.toThrow('too_many_added');
+});
+
+test.each([
+  ['is the nearest', [20], [30, 35], [30]],
+  ['is never a leap', [20], [500], []],
+  ['is found for each challenge', [10, 20], [15, 30], [15, 30]],
+  ['is offered once', [20, 50], [30], [30]],
+  ['is left out where the member has it already', [20, 30], [35], []],
+])('a step %s', async (_name, added, others, offered) => {
+  const world = await testWorld();
+  const member = await world.member();
+  for (const goal of added) await member.take(await world.challenge({ goal }));
+  for (const goal of others) await world.challenge({ goal });
+  world.clock.advanceDays(8);
+  await world.history(member, 'reading', Array(7).fill(32));
+  expect((await member.call('GET /me/challenges/review')).advice.map(({ next }) => next.goal)).toEqual(
+    offered,
+  );
 });

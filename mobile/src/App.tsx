@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountScope } from './components/shell/AccountScope';
 import { CrashBoundary } from './components/shell/CrashBoundary';
 import { Toasts } from './components/shell/Toasts';
+import { TapShield } from './components/ui/TapShield';
 import { RootStack } from './navigation/RootStack';
 import { SignedInApp } from './navigation/SignedInApp';
 import { host } from './services/device/host';
@@ -33,6 +34,7 @@ export function App(): ReactElement {
           )}
         </CrashBoundary>
         <Toasts />
+        <TapShield />
       </SafeAreaProvider>
     </View>
   );

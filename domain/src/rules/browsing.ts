@@ -1,5 +1,5 @@
 import { phaseOf } from './dayPlan.ts';
-import { KIND_RULES, type Kind } from './kinds.ts';
+import { KIND_NAMES, KIND_RULES, type Kind } from './kinds.ts';
 import { byBestFit, type Chooser } from './ranking.ts';
 import { matchesSearch, wordsOf } from './search.ts';
 import type { Query } from '../schemas/api.ts';
@@ -14,6 +14,14 @@ export function trackingOf(kind: Kind): 'automatic' | 'manual' {
   return KIND_RULES[kind].source === 'manual' ? 'manual' : 'automatic';
 }
 
+const ALSO_CALLED: Partial<Record<Kind, string>> = {
+  workout: 'exercise',
+  run: 'jogging',
+  ride: 'bike',
+  meditation: 'meditate',
+  nutrition: 'food',
+};
+
 /** What a search looks through. */
 export function searchableText({
   title,
@@ -22,7 +30,9 @@ export function searchableText({
   unit,
   communityName,
 }: Pick<Challenge, 'title' | 'kind' | 'goal' | 'unit' | 'communityName'>): string {
-  return wordsOf(`${title} ${kind} ${goal} ${unit} ${communityName}`).join(' ');
+  return wordsOf(
+    `${title} ${kind} ${KIND_NAMES[kind]} ${ALSO_CALLED[kind] ?? ''} ${goal} ${unit} ${communityName}`,
+  ).join(' ');
 }
 
 const endOf = ({ endDate }: Challenge): number => Date.parse(endDate ?? '9999-12-31');

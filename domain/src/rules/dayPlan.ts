@@ -1,4 +1,5 @@
 import { coinsUnderCap, termsOn } from './completion.ts';
+import { MAX_ADDED_CHALLENGES } from './counting.ts';
 import { daysBetween, shiftDay, weekdayOf, type Day } from './days.ts';
 import { fitOf } from './fit.ts';
 import { trackOf } from './kinds.ts';
@@ -6,7 +7,7 @@ import type { Challenge } from '../schemas/challenges.ts';
 import type { Habits, Today, TodayItem } from '../schemas/progress.ts';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const COMFORTABLE_COUNT = 6;
+export const COMFORTABLE_COUNT = 6;
 const COMFORTABLE_STRETCHES = 2;
 const ENDING_SOON_DAYS = 7;
 const CHANGE_SHOWN_DAYS = 3;
@@ -35,17 +36,37 @@ function totalOf(items: TodayItem[], day: Day, reward: 'xpReward' | 'coinReward'
   return items.reduce((sum, { challenge }) => sum + termsOn(challenge, day)[reward], 0);
 }
 
-export function planOfDay({ challenges, date, coinCap }: Today, habits: Habits | undefined): DayPlan {
+/** What today has paid, to removed challenges too, and what `items` can still add before the cap. */
+function coinsWith(items: TodayItem[], { date, coinsEarned, paidChallengeIds }: Today): number {
+  const unpaid = items.filter(({ challengeId }) => !paidChallengeIds.includes(challengeId));
+  return coinsEarned + totalOf(unpaid, date, 'coinReward');
+}
+
+/** The coins of completions that the server has yet to confirm. */
+export function unconfirmedCoins(today: Today): number {
+  const completed = today.challenges.filter((item) => item.completed);
+  return coinsUnderCap(coinsWith(completed, today) - today.coinsEarned, today.coinsEarned, today.coinCap);
+}
+
+/** A removed challenge that paid today keeps its slot until tomorrow. */
+export function hasRoomFor(challengeId: string, today: Today): boolean {
+  const added = addedItems(today).filter(({ challenge }) => phaseOf(challenge, today.date).name !== 'ended');
+  const taken = new Set([challengeId, ...today.paidChallengeIds, ...added.map((item) => item.challengeId)]);
+  return taken.size <= MAX_ADDED_CHALLENGES;
+}
+
+export function planOfDay(today: Today, habits: Habits | undefined): DayPlan {
+  const { challenges, date, coinCap } = today;
   const items = challenges.filter((item) => isOnDay(item, date));
   const due = items.map(({ challenge }) => challenge);
   const tracks = [...new Set(due.map(trackOf))];
-  const coins = totalOf(items, date, 'coinReward');
+  const coins = coinsWith(items, today);
   const stretches = due.filter((challenge) => habits && fitOf(challenge, habits).label === 'stretch');
   return {
     count: items.length,
     xp: totalOf(items, date, 'xpReward'),
     coins: Math.min(coins, coinCap),
-    overCap: coins > coinCap,
+    overCap: Math.max(coins, totalOf(items, date, 'coinReward')) > coinCap,
     overlaps: tracks
       .map((track) => due.filter((challenge) => trackOf(challenge) === track))
       .filter((group) => group.length > 1),
@@ -57,10 +78,14 @@ export function planOfDay({ challenges, date, coinCap }: Today, habits: Habits |
   };
 }
 
-/** What this challenge adds to a day on which all the member's others are done. */
-export function realCoinGain(challenge: Challenge, { challenges, date, coinCap }: Today): number {
+/** What this challenge adds once all the member's others are done: on a day with the terms of `day`, and today. */
+export function realCoinGain(challenge: Challenge, today: Today, day: Day): { usual: number; today: number } {
+  const { challenges, date, coinCap } = today;
   const others = challenges.filter((item) => item.challengeId !== challenge.id && isOnDay(item, date));
-  return coinsUnderCap(termsOn(challenge, date).coinReward, totalOf(others, date, 'coinReward'), coinCap);
+  return {
+    usual: coinsUnderCap(termsOn(challenge, day).coinReward, totalOf(others, day, 'coinReward'), coinCap),
+    today: coinsUnderCap(termsOn(challenge, date).coinReward, coinsWith(others, today), coinCap),
+  };
 }
 
 export type Phase =

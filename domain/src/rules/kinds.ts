@@ -12,6 +12,19 @@ export const KINDS = [
 ] as const;
 export type Kind = (typeof KINDS)[number];
 
+export const KIND_NAMES: Record<Kind, string> = {
+  steps: 'steps',
+  workout: 'workouts',
+  run: 'running',
+  walk: 'walking',
+  ride: 'cycling',
+  pushups: 'push-ups',
+  reading: 'reading',
+  meditation: 'meditation',
+  nutrition: 'nutrition',
+  custom: 'other habits',
+};
+
 export const SOURCES = ['health', 'gps', 'camera', 'food', 'manual'] as const;
 export type Source = (typeof SOURCES)[number];
 

@@ -1,6 +1,7 @@
+import { COMFORTABLE_COUNT } from './dayPlan.ts';
 import type { Day } from './days.ts';
 import { fitOf, type Fit, type Goal } from './fit.ts';
-import { trackOf, type Kind } from './kinds.ts';
+import { KIND_NAMES, trackOf, type Kind } from './kinds.ts';
 import { effortOf } from './tally.ts';
 import type { Challenge } from '../schemas/challenges.ts';
 import type { Habits } from '../schemas/progress.ts';
@@ -30,19 +31,6 @@ const GENTLE: Record<Exclude<Kind, 'custom'>, number> = {
 };
 const WEIGHTS = { interest: 2, habit: 1, joined: 1, paid: -0.5, upcoming: -1, sameTrack: -3.5 };
 const POPULAR_FROM = 10;
-
-const INTERESTS: Record<Kind, string> = {
-  steps: 'steps',
-  workout: 'workouts',
-  run: 'running',
-  walk: 'walking',
-  ride: 'cycling',
-  pushups: 'push-ups',
-  reading: 'reading',
-  meditation: 'meditation',
-  nutrition: 'nutrition',
-  custom: 'other habits',
-};
 
 /** 1 for a beginner's goal, falling towards 0 above it. A custom goal has no scale to judge it by. */
 function gentleness(candidate: Candidate): number {
@@ -83,7 +71,7 @@ export function byBestFit<Item extends Candidate>(candidates: readonly Item[], c
 
 function reasonFor(candidate: Candidate, chooser: Chooser, addsVariety: boolean): string {
   const fit = fitOf(candidate, chooser.habits);
-  const interest = INTERESTS[candidate.kind];
+  const interest = KIND_NAMES[candidate.kind];
   const isGentle = fit.label === 'unknown' && gentleness(candidate) === 1;
   if (fit.label === 'good' || fit.label === 'easy')
     return `You reached this on ${fit.reached} of the last ${fit.days} days`;
@@ -133,7 +121,7 @@ export function suggest<Item extends Candidate>(
 
 const STARTER_SIZE = 3;
 
-/** Up to three that suit the member and can be done together: one of a track, and no stretch. */
+/** Up to three that suit the member and can be done together: one of a track, no stretch, and no overload. */
 export function starterSet<Item extends Candidate>(
   suggestions: readonly Item[],
   habits: Habits,
@@ -145,5 +133,5 @@ export function starterSet<Item extends Candidate>(
       (item) =>
         fitOf(item, habits).label !== 'stretch' && !tracks.has(trackOf(item)) && tracks.add(trackOf(item)),
     )
-    .slice(0, STARTER_SIZE);
+    .slice(0, Math.max(0, Math.min(STARTER_SIZE, COMFORTABLE_COUNT - addedTracks.length)));
 }

@@ -7,6 +7,7 @@ import type { Habits } from '../schemas/progress.ts';
 
 export const RUN_DAYS = 7;
 const EASY_MARGIN = 1.1;
+const LONGEST_STEP_UP = 2;
 
 export interface Run {
   direction: 'up' | 'down';
@@ -28,7 +29,7 @@ export function runOf(goal: Goal, weekdays: readonly number[], habits: Habits): 
   return reached <= days * 0.3 ? { direction: 'down', reached, days } : null;
 }
 
-/** The nearest harder or easier goal of the same kind. Custom goals don't compare, nor do meals and protein. */
+/** The nearest harder or easier goal of the same kind, at most twice as hard. Custom goals don't compare, nor do meals and protein. */
 export function nextStep<Item extends Goal>(
   from: Goal,
   direction: Run['direction'],
@@ -40,6 +41,7 @@ export function nextStep<Item extends Goal>(
       (other) =>
         trackOf(other) === trackOf(from) &&
         (from.kind !== 'nutrition' || other.unit === from.unit) &&
+        effortOf(other) <= effortOf(from) * LONGEST_STEP_UP &&
         gap(other) > 0,
     )
     .sort((a, b) => gap(a) - gap(b))[0];

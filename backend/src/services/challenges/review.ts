@@ -5,7 +5,7 @@ import { nextStep, RUN_DAYS, runOf } from '@fitness/domain/rules/stepping';
 import type { Answer } from '@fitness/domain/schemas/api';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import type { Advice } from '@fitness/domain/schemas/picks';
-import type { Habits, TodayItem } from '@fitness/domain/schemas/progress';
+import type { Habits, Today, TodayItem } from '@fitness/domain/schemas/progress';
 import { sql, type SQL } from 'drizzle-orm';
 
 import { describeChallenge } from './describe.ts';
@@ -57,7 +57,7 @@ function resultOf(
 function adviceFor(
   ctx: MemberContext,
   { challenge, weekdays }: TodayItem,
-  today: Day,
+  { date: today, challenges }: Today,
   habits: Habits,
 ): Advice[] {
   const { on, adviceFrom } = found(findPick(ctx, challenge.id), 'challenge');
@@ -72,15 +72,21 @@ function adviceFor(
       return isRunning(other, today) && membership && statusAt(membership, ctx.now) === 'active';
     },
   );
-  const next = nextStep(challenge, run.direction, withoutDismissed(ctx, candidates));
-  return next ? [{ ...run, challengeId: challenge.id, next: describeChallenge(next) }] : [];
+  // Where the next step is one that the member already has, there is nothing to offer.
+  const added = challenges.map((item) => item.challenge);
+  const next = nextStep(challenge, run.direction, [...added, ...withoutDismissed(ctx, candidates)]);
+  return next && !added.some(({ id }) => id === next.id)
+    ? [{ ...run, challengeId: challenge.id, next: describeChallenge(next) }]
+    : [];
 }
 
 export function reviewPicks(ctx: MemberContext): Answer<'GET /me/challenges/review'> {
-  const { date: today, challenges, inactive } = readToday(ctx);
+  const day = readToday(ctx);
+  const { date: today, challenges, inactive } = day;
   const habits = readHabits(ctx, { userId: ctx.userId, today });
+  const advice = challenges.flatMap((item) => adviceFor(ctx, item, day, habits));
   return {
-    advice: challenges.flatMap((item) => adviceFor(ctx, item, today, habits)),
+    advice: advice.filter((step) => step === advice.find(({ next }) => next.id === step.next.id)),
     results: inactive.flatMap(({ challenge, challengeId }) => {
       const phase = phaseOf(challenge, today);
       return phase.name === 'ended' ? [{ challengeId, ...resultOf(ctx, challenge, phase.date) }] : [];

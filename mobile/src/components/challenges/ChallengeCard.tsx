@@ -1,3 +1,4 @@
+import { fitOf } from '@fitness/domain/rules/fit';
 import { trackOf } from '@fitness/domain/rules/kinds';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
 import { useNavigation } from '@react-navigation/native';
@@ -8,7 +9,8 @@ import { AddControl } from './AddControl';
 import { ChallengePills } from './ChallengePills';
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
-import { countedIn, describeFit } from '../../i18n/fit';
+import { dailyGoalOf } from '../../i18n/amounts';
+import { countedIn } from '../../i18n/fit';
 import { kindLooks } from '../../theme/kinds';
 import { accents, colors, space } from '../../theme/tokens';
 import { Card } from '../ui/Card';
@@ -23,11 +25,12 @@ type Props = { challenge: Challenge; choosing: Choosing; reason?: string; onDism
 
 export function ChallengeCard({ challenge, choosing, reason, onDismiss }: Props): ReactElement {
   const navigation = useNavigation();
-  const { id, title, goal, unit, kind, communityName, participantCount } = challenge;
+  const { id, title, kind, communityName, participantCount } = challenge;
+  const fit = choosing.habits && fitOf(challenge, choosing.habits);
   const sibling = choosing.today.challenges.find(
     (item) => item.challengeId !== id && trackOf(item.challenge) === trackOf(challenge),
   );
-  const note = `${t('challenges.daily', { goal, counted: unit })}\n${communityName} · ${t('choosing.takingPart', { count: participantCount })}`;
+  const note = `${dailyGoalOf(challenge)}\n${communityName} · ${t('choosing.takingPart', { count: participantCount })}`;
   return (
     <Card style={styles.card}>
       <Row>
@@ -44,6 +47,7 @@ export function ChallengeCard({ challenge, choosing, reason, onDismiss }: Props)
           </Text>
           {onDismiss && (
             <IconButton
+              once
               icon="close"
               label={t('choosing.dismiss', { title })}
               ink={colors.muted}
@@ -53,7 +57,7 @@ export function ChallengeCard({ challenge, choosing, reason, onDismiss }: Props)
           )}
         </Row>
       ) : (
-        choosing.habits && <Text variant="note">{describeFit(challenge, choosing.habits)}</Text>
+        fit && fit.label !== 'unknown' && <Text variant="note">{t('choosing.reached', fit)}</Text>
       )}
       {sibling && (
         <Text variant="note">

@@ -1,7 +1,7 @@
 import { trackingOf } from '@fitness/domain/rules/browsing';
-import { termsOn } from '@fitness/domain/rules/completion';
+import { isRunning, termsOn } from '@fitness/domain/rules/completion';
 import { realCoinGain } from '@fitness/domain/rules/dayPlan';
-import type { Day } from '@fitness/domain/rules/days';
+import { shiftDay, type Day } from '@fitness/domain/rules/days';
 import { trackOf, type Source } from '@fitness/domain/rules/kinds';
 import { EMPTY_TALLY, valueOf } from '@fitness/domain/rules/tally';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
@@ -10,6 +10,7 @@ import type { ReactElement } from 'react';
 
 import { PermissionFact } from './PermissionFact';
 import { t } from '../../i18n';
+import { amountOf, dailyGoalOf } from '../../i18n/amounts';
 import { formatDay } from '../../i18n/dates';
 import type { PermissionName } from '../../services/device/contracts';
 import { Card } from '../ui/Card';
@@ -26,18 +27,18 @@ const NEEDS: Partial<Record<Source, PermissionName>> = {
 
 export function ChallengeFacts({ challenge, today, finishRate }: Props): ReactElement {
   const { kind, unit, source, startDate, endDate } = challenge;
-  const { goal, xpReward, coinReward } = termsOn(challenge, today.date);
-  const gain = realCoinGain(challenge, today);
+  const isAdded = today.challenges.some(({ challengeId }) => challengeId === challenge.id);
+  const termsDay = isAdded ? today.date : shiftDay(today.date, 1);
+  const { goal, xpReward, coinReward } = termsOn(challenge, termsDay);
+  const gain = realCoinGain(challenge, today, termsDay);
+  const paysToday = isRunning(challenge, today.date) && !today.paidChallengeIds.includes(challenge.id);
   const needs = NEEDS[source];
   const long = (day: Day): string => formatDay(day, { dateStyle: 'medium' });
   const soFar = valueOf(today.tallies[trackOf(challenge)] ?? EMPTY_TALLY, challenge);
   return (
     <Card>
-      <Fact label={t('challenges.goal')} value={t('challenges.daily', { goal, counted: unit })} />
-      <Fact
-        label={t('choosing.preview.soFar')}
-        value={t('challenges.amount', { value: soFar, counted: unit })}
-      />
+      <Fact label={t('challenges.goal')} value={dailyGoalOf({ goal, unit })} />
+      <Fact label={t('choosing.preview.soFar')} value={amountOf(soFar, unit)} />
       <Fact
         label={t('challenges.source')}
         value={`${t(`choosing.filters.${trackingOf(kind)}`)}${source === 'manual' ? '' : `: ${t(`sources.${source}`)}`}`}
@@ -71,10 +72,13 @@ export function ChallengeFacts({ challenge, today, finishRate }: Props): ReactEl
         label={t('choosing.preview.gain')}
         value={t('choosing.preview.gainValue', {
           xp: t('common.xp', { count: xpReward }),
-          coins: t('common.coins', { count: gain }),
+          coins: t('common.coins', { count: gain.usual }),
         })}
       />
-      {gain < coinReward && (
+      {paysToday && gain.today !== gain.usual && (
+        <Fact label={t('choosing.preview.gainToday')} value={t('common.coins', { count: gain.today })} />
+      )}
+      {gain.usual < coinReward && (
         <Notice
           accent="amber"
           icon="speedometer"

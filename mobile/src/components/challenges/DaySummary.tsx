@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Choosing } from '../../hooks/challenges/useChoosing';
 import { t } from '../../i18n';
-import { formatWeekday } from '../../i18n/dates';
-import { countedIn } from '../../i18n/fit';
+import { countedIn, warnOfEmptyDays } from '../../i18n/fit';
 import { accents } from '../../theme/tokens';
 import { Bar } from '../ui/Bar';
 import { Row } from '../ui/Row';
@@ -17,10 +16,7 @@ export function DaySummary({ choosing: { today, habits }, brief }: Props): React
   const plan = planOfDay(today, habits);
   const coins = t('choosing.day.coins', { coins: plan.coins, cap: today.coinCap });
   const notes = [
-    plan.emptyWeekdays.length > 0 &&
-      t('choosing.day.emptyDays', {
-        days: plan.emptyWeekdays.map((day) => formatWeekday(day, 'long')).join(', '),
-      }),
+    warnOfEmptyDays(plan),
     plan.overloaded && t('choosing.day.overloaded'),
     plan.overCap && t('choosing.day.overCap'),
     ...plan.overlaps.map(

@@ -20,5 +20,12 @@ export function HistoryCard({ challenge }: Props): ReactElement {
 
   const { days } = history.data;
   const summary = t('challenges.met', { count: days.filter(({ completed }) => completed).length });
-  return <DaysChart challenge={challenge} title={t('challenges.history')} summary={summary} days={days} />;
+  return (
+    <DaysChart
+      challenge={{ ...challenge, goal: days.at(-1)?.goal ?? challenge.goal }}
+      title={t('challenges.history')}
+      summary={summary}
+      days={days}
+    />
+  );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { useLogging } from '../../hooks/progress/useLogging';
 import { t } from '../../i18n';
+import { amountOf } from '../../i18n/amounts';
 import { formatInstant } from '../../i18n/dates';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -52,7 +53,7 @@ export function LogCard({ challenge, logs }: Props): ReactElement {
       {undoable.map((log) => (
         <Row spread key={log.clientId}>
           <View>
-            <Text variant="label">{t('challenges.amount', { value: log.value, counted: unit })}</Text>
+            <Text variant="label">{amountOf(log.value, unit)}</Text>
             <Text variant="note">{formatInstant(log.occurredAt)}</Text>
           </View>
           <Button look="plain" label={t('common.undo')} onPress={() => actions.undo(log)} />

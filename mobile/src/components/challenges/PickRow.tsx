@@ -2,7 +2,7 @@ import { WEEKDAYS } from '@fitness/domain/rules/dayPlan';
 import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { PhasePill } from './PhasePill';
@@ -18,6 +18,9 @@ import { Row } from '../ui/Row';
 import { Tappable } from '../ui/Tappable';
 
 type Props = { item: TodayItem; today: Today; index: number; onMove: (to: number) => void };
+
+// A browser would take a finger on the handle for a scroll.
+const NO_SCROLLING = { touchAction: 'none' } as ViewStyle;
 
 export function PickRow({ item, today, index, onMove }: Props): ReactElement {
   const navigation = useNavigation();
@@ -42,8 +45,8 @@ export function PickRow({ item, today, index, onMove }: Props): ReactElement {
           {...quiet}
           icon="reorder-three"
           label={t('choosing.manage.drag', challenge)}
-          delayLongPress={100}
-          onLongPress={drag}
+          style={NO_SCROLLING}
+          onPressIn={drag}
         />
       </Row>
       <Row style={styles.tools}>
@@ -67,6 +70,7 @@ export function PickRow({ item, today, index, onMove }: Props): ReactElement {
           {(onPress) => (
             <IconButton
               {...quiet}
+              once
               icon="trash-outline"
               label={t('challenges.removeNamed', challenge)}
               onPress={onPress}

@@ -1,4 +1,5 @@
 import type { ChallengeFilter } from '@fitness/domain/rules/browsing';
+import { MIN_RECORDED_DAYS } from '@fitness/domain/rules/fit';
 import type { Kind } from '@fitness/domain/rules/kinds';
 import { projectToday } from '@fitness/domain/rules/projection';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
@@ -12,7 +13,7 @@ import { FilterChips } from './FilterChips';
 import { StarterSet } from './StarterSet';
 import { Suggestions } from './Suggestions';
 import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
-import { useBrowsing, type Choosing } from '../../hooks/challenges/useChoosing';
+import { useBrowsing, useHabits, type Choosing } from '../../hooks/challenges/useChoosing';
 import { useStarterSet } from '../../hooks/challenges/useStarterSet';
 import { useOnline } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -21,6 +22,7 @@ import { space } from '../../theme/tokens';
 import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Dock } from '../ui/Dock';
+import { Failure } from '../ui/Failure';
 import { Notice } from '../ui/Notice';
 import { PagedList } from '../ui/PagedList';
 import { SearchField } from '../ui/SearchField';
@@ -31,6 +33,7 @@ type Props = { choosing: Choosing; start: { communityId?: string; kind?: Kind; s
 export function Picker({ choosing, start: { communityId, kind, starter } }: Props): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const habits = useHabits();
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<ChallengeFilter>({ communityId, kind, sort: 'fit' });
   const starters = useStarterSet(starter && communityId, choosing);
@@ -86,12 +89,23 @@ export function Picker({ choosing, start: { communityId, kind, starter } }: Prop
           joined={choosing.joined ?? []}
           onChange={(part) => setFilter({ ...filter, ...part })}
         />
-        {!online && <Notice accent="grey" icon="cloud-offline" text={t('choosing.offline')} />}
-        {online && !isNarrowed && filter.sort === 'fit' && <Suggestions choosing={choosing} />}
+        {list.isStored && (
+          <Notice
+            accent="grey"
+            icon="cloud-offline"
+            text={t(online ? 'choosing.unreachable' : 'choosing.offline')}
+          />
+        )}
+        {!list.isStored && !list.error && <Failure of={habits} />}
+        {habits.data && habits.data.knownDays < MIN_RECORDED_DAYS && starters.offered.length === 0 && (
+          <Text variant="note">{t('choosing.littleHistory')}</Text>
+        )}
+        {!list.isStored && !isNarrowed && filter.sort === 'fit' && <Suggestions choosing={choosing} />}
       </PagedList>
       <Dock>
         <DaySummary brief choosing={{ ...choosing, today: withStarters }} />
         <Button
+          once
           label={
             starters.ticked.length > 0
               ? t('choosing.addStarter', { count: starters.ticked.length })

@@ -1,22 +1,25 @@
-import { WEEKDAYS } from '@fitness/domain/rules/dayPlan';
+import { planOfDay, WEEKDAYS } from '@fitness/domain/rules/dayPlan';
 import { toggled } from '@fitness/domain/rules/lists';
-import type { TodayItem } from '@fitness/domain/schemas/progress';
+import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useChallengeActions } from '../../hooks/challenges/useChallengeActions';
 import { t } from '../../i18n';
 import { formatWeekday } from '../../i18n/dates';
+import { warnOfEmptyDays } from '../../i18n/fit';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { TimeRow } from '../ui/TimeRow';
 
-type Props = { item: TodayItem };
+type Props = { item: TodayItem; today: Today };
 
-export function PlanCard({ item: { challenge, weekdays, reminder } }: Props): ReactElement {
+export function PlanCard({ item: { challenge, weekdays, reminder }, today }: Props): ReactElement {
   const { plan } = useChallengeActions();
+  const warning = warnOfEmptyDays(planOfDay(today, undefined));
   return (
     <Card>
       <Text variant="title">{t('choosing.manage.days')}</Text>
@@ -36,6 +39,7 @@ export function PlanCard({ item: { challenge, weekdays, reminder } }: Props): Re
         })}
       </Row>
       <Text variant="note">{t('choosing.manage.daysHelp')}</Text>
+      {warning && <Notice accent="amber" icon="flame" text={warning} />}
       <TimeRow
         label={t('choosing.manage.reminder')}
         time={reminder}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Starters } from '../../hooks/challenges/useStarterSet';
 import { t } from '../../i18n';
+import { dailyGoalOf } from '../../i18n/amounts';
 import { kindLooks } from '../../theme/kinds';
 import { colors } from '../../theme/tokens';
 import { Card } from '../ui/Card';
@@ -9,8 +10,15 @@ import { Headline } from '../ui/Headline';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
+import { Unloaded } from '../ui/Unloaded';
 
-export function StarterSet({ offered, ticked, toggle }: Starters): ReactElement | null {
+export function StarterSet({ offered, ticked, toggle, awaited }: Starters): ReactElement | null {
+  if (awaited)
+    return (
+      <Card>
+        <Unloaded query={awaited} />
+      </Card>
+    );
   if (offered.length === 0) return null;
 
   return (
@@ -24,7 +32,11 @@ export function StarterSet({ offered, ticked, toggle }: Starters): ReactElement 
           aria-checked={ticked.includes(starter)}
           onPress={() => toggle(starter.id)}
         >
-          <Headline {...kindLooks[starter.kind]} title={starter.title} note={starter.reason}>
+          <Headline
+            {...kindLooks[starter.kind]}
+            title={starter.title}
+            note={`${dailyGoalOf(starter)}\n${starter.reason}`}
+          >
             <Icon
               name={ticked.includes(starter) ? 'checkbox' : 'square-outline'}
               size={24}

@@ -4,8 +4,9 @@ import type { Challenge } from '@fitness/domain/schemas/challenges';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useReview } from '../../hooks/challenges/useChoosing';
+import { EndResult } from './EndResult';
 import { t } from '../../i18n';
+import { dailyGoalOf } from '../../i18n/amounts';
 import { formatDay } from '../../i18n/dates';
 import { LapseNote } from '../communities/LapseNote';
 import { Button } from '../ui/Button';
@@ -16,11 +17,11 @@ type Props = { challenge: Challenge; date: Day; lapsed: boolean };
 
 function Ending({ challenge, date }: Omit<Props, 'lapsed'>): ReactElement {
   const navigation = useNavigation();
-  const result = useReview().data?.results.find(({ challengeId }) => challengeId === challenge.id);
+
   return (
     <>
       <Text variant="note">{t('choosing.states.endedHelp', { date: formatDay(date) })}</Text>
-      {result && <Text variant="label">{t('choosing.states.result', result)}</Text>}
+      <EndResult id={challenge.id} />
       <Button
         look="soft"
         label={t('choosing.states.similar')}
@@ -32,7 +33,7 @@ function Ending({ challenge, date }: Omit<Props, 'lapsed'>): ReactElement {
 
 /** Says why a challenge isn't simply running, and what can be done about it. */
 export function StateNotes({ challenge, date, lapsed }: Props): ReactElement {
-  const { communityId: id, communityName: name, priceTier, goal, unit, xpReward, coinReward } = challenge;
+  const { communityId: id, communityName: name, priceTier, xpReward, coinReward } = challenge;
   const phase = phaseOf(challenge, date);
   const changedFrom = termsChangeOf(challenge, date);
   if (phase.name === 'ended') return <Ending challenge={challenge} date={phase.date} />;
@@ -47,7 +48,7 @@ export function StateNotes({ challenge, date, lapsed }: Props): ReactElement {
           icon="create"
           text={t('choosing.states.changedHelp', {
             date: formatDay(changedFrom),
-            goal: t('challenges.daily', { goal, counted: unit }),
+            goal: dailyGoalOf(challenge),
             xp: t('common.xp', { count: xpReward }),
             coins: t('common.coins', { count: coinReward }),
           })}

@@ -11,8 +11,9 @@ type Props = { choosing: Choosing };
 
 const SHOWN = 3;
 
-export function Suggestions({ choosing }: Props): ReactElement | null {
-  const items = useSuggestions().data?.items.slice(0, SHOWN) ?? [];
+export function Suggestions({ choosing }: Props): ReactElement {
+  const suggestions = useSuggestions();
+  const items = suggestions.data?.items.slice(0, SHOWN) ?? [];
   const dismiss = useDismissal('PUT');
   const restore = useDismissal('DELETE');
   const dismissWithUndo = (params: { id: string }): void =>
@@ -20,7 +21,7 @@ export function Suggestions({ choosing }: Props): ReactElement | null {
       { params },
       { onSuccess: () => offerUndo(t('choosing.dismissed'), () => restore.mutate({ params })) },
     );
-  if (items.length === 0) return null;
+  if (items.length === 0) return <Failure of={suggestions} />;
   return (
     <>
       <Text variant="heading">{t('choosing.suggested')}</Text>

@@ -4,8 +4,10 @@ import type { Today, TodayItem } from '@fitness/domain/schemas/progress';
 import type { ComponentProps, ReactElement } from 'react';
 
 import { t } from '../../i18n';
+import { dailyGoalOf } from '../../i18n/amounts';
 import { kindLooks } from '../../theme/kinds';
 import { accents, colors } from '../../theme/tokens';
+import { EndResult } from '../challenges/EndResult';
 import { PhasePill } from '../challenges/PhasePill';
 import { Bar } from '../ui/Bar';
 import { Card } from '../ui/Card';
@@ -31,23 +33,30 @@ export function GoalCard({ item, today, onPress }: Props): ReactElement {
   const { challenge, value, goal } = item;
   const look = kindLooks[challenge.kind];
   const phase = <PhasePill challenge={challenge} date={today.date} />;
-  const isEnding = phaseOf(challenge, today.date).name === 'endingSoon';
+  const phaseName = phaseOf(challenge, today.date).name;
+  const isEnding = phaseName === 'endingSoon';
   const isChanged = termsChangeOf(challenge, today.date) !== null;
   return (
     <Card onPress={onPress}>
       <Headline {...look} title={challenge.title} note={challenge.communityName}>
         {isRunning(challenge, today.date) ? <Pill {...statusOf(item, today)} /> : phase}
       </Headline>
-      <Row spread>
-        <Text variant="note" color={colors.text}>
-          {t('challenges.progress', { value, goal, counted: challenge.unit })}
-        </Text>
-        <Text
-          variant="label"
-          color={accents[look.accent].text}
-        >{`${Math.min(100, Math.floor((value * 100) / goal))}%`}</Text>
-      </Row>
-      <Bar fraction={value / goal} accent={look.accent} label={challenge.title} />
+      {phaseName === 'ended' && <EndResult id={challenge.id} />}
+      {phaseName === 'upcoming' && <Text variant="note">{dailyGoalOf(challenge)}</Text>}
+      {isRunning(challenge, today.date) && (
+        <>
+          <Row spread>
+            <Text variant="note" color={colors.text}>
+              {t('challenges.progress', { value, goal, counted: challenge.unit })}
+            </Text>
+            <Text
+              variant="label"
+              color={accents[look.accent].text}
+            >{`${Math.min(100, Math.floor((value * 100) / goal))}%`}</Text>
+          </Row>
+          <Bar fraction={value / goal} accent={look.accent} label={challenge.title} />
+        </>
+      )}
       {(isEnding || isChanged) && (
         <Row wrap>
           {isEnding && phase}

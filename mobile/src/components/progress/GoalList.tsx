@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GoalCard } from './GoalCard';
 import { useJoined } from '../../hooks/communities/useCommunities';
 import { t } from '../../i18n';
-import { AdviceCards } from '../challenges/AdviceCards';
+import { AdviceCard } from '../challenges/AdviceCard';
 import { LapseNote } from '../communities/LapseNote';
 import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
@@ -66,7 +66,7 @@ export function GoalList({ today }: Props): ReactElement {
       </SectionHeading>
       {today.challenges.filter((item) => isOnDay(item, today.date)).map(card)}
       <Text variant="note">{t('today.cap', { earned: today.coinsEarned, cap: today.coinCap })}</Text>
-      <AdviceCards today={today} />
+      <AdviceCard today={today} />
       {group(
         t('today.notToday'),
         today.challenges.filter((item) => !isOnDay(item, today.date)),

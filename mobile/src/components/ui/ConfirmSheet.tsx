@@ -45,7 +45,7 @@ export function ConfirmSheet({
       ) : (
         <Row>
           <Button grow look="soft" label={t('common.notNow')} onPress={close} />
-          <Button grow label={action} busy={status?.isPending} onPress={onConfirm} />
+          <Button grow once label={action} busy={status?.isPending} onPress={onConfirm} />
         </Row>
       )}
     </Sheet>

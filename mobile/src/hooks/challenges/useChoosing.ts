@@ -19,6 +19,13 @@ export interface Choosing {
   joined: Community[] | undefined;
 }
 
+export const membershipOf = (
+  { communityId }: Challenge,
+  joined: Choosing['joined'],
+): Community['membership'] | undefined => joined?.find(({ id }) => id === communityId)?.membership;
+
+export const useHabits = (): UseQueryResult<Habits> => useAnswer('GET /me/habits');
+
 export const useStoredChallenges = (): UseQueryResult<Challenge[]> =>
   useWholeList('GET /challenges', { query: { joined: true } });
 export const useReview = (): UseQueryResult<Answer<'GET /me/challenges/review'>> =>
@@ -36,29 +43,34 @@ export const useSuggestions = (communityId?: string): UseQueryResult<Page<Sugges
 
 export function useChoosing(): { query: UseQueryResult<Today>; choosing: Choosing | undefined } {
   const { query, today } = useToday();
-  const habits = useAnswer('GET /me/habits').data;
+  const habits = useHabits().data;
   const joined = useJoined().data;
   return { query, choosing: today && { today, habits, joined } };
 }
 
 const NO_HABITS: Habits = { days: [], knownDays: 0, tallies: {} };
 
-/** The server's matches, or offline the stored ones. */
+/** The server's matches, or the stored ones where it can't answer. */
 export function useBrowsing(
   filter: ChallengeFilter,
   { today, habits = NO_HABITS, joined = [] }: Choosing,
-): Omit<Pages<Challenge>, 'data'> & { data: Challenge[] | undefined } {
+): Omit<Pages<Challenge>, 'data'> & { data: Challenge[] | undefined; isStored: boolean } {
   const pages = usePages('GET /challenges', { query: filter });
   const stored = useStoredChallenges().data;
   const interests = useProfile().data?.interests ?? [];
-  if (useOnline() || !stored) {
+  if ((useOnline() && !pages.isLoadingError) || !stored?.length) {
     // Counts change between pages, so one challenge can be on two of them.
-    return { ...pages, data: pages.data && [...new Map(pages.data.map((item) => [item.id, item])).values()] };
+    return {
+      ...pages,
+      isStored: false,
+      data: pages.data && [...new Map(pages.data.map((item) => [item.id, item])).values()],
+    };
   }
   const chooser = { today: today.date, interests, habits, communityIds: joined.map(({ id }) => id) };
   return {
     ...pages,
     error: null,
+    isStored: true,
     data: browseStored(
       stored,
       filter,

@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { useQueueWrite } from './useOutbox';
 import { t } from '../../i18n';
+import { amountOf } from '../../i18n/amounts';
 
 /** Both work offline, and resolve to whether they were stored. */
 export function useLogging(challenge: Challenge): {
@@ -13,7 +14,7 @@ export function useLogging(challenge: Challenge): {
 } {
   const queue = useQueueWrite();
   const { id, kind, unit } = challenge;
-  const amount = (value: number): string => t('challenges.amount', { value, counted: unit });
+  const amount = (value: number): string => amountOf(value, unit);
   return {
     log(value) {
       const record = {

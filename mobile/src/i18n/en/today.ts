@@ -7,6 +7,7 @@ export const today = {
   coins: 'Coins',
   heading: 'Your challenges',
   cap: '{{earned}} of {{cap}} daily coins',
+  unconfirmed: '{{coins}} will be yours to spend once your logs have synced.',
   inactive: 'Not running',
   notToday: 'Not today',
   choose: 'Choose challenges',

@@ -14,6 +14,7 @@ import { Dock } from '../../components/ui/Dock';
 import { Screen } from '../../components/ui/Screen';
 import { Unloaded } from '../../components/ui/Unloaded';
 import { useChallenge, useChoosing, useStoredChallenges } from '../../hooks/challenges/useChoosing';
+import { useTitle } from '../../hooks/useTitle';
 
 type Props = { route: { params: { id: string } } };
 
@@ -26,12 +27,12 @@ export function ChallengeScreen({
   const { query, choosing } = useChoosing();
   const detail = useChallenge(id);
   const stored = useStoredChallenges().data?.find((other) => other.id === id);
-  if (!choosing) return <Unloaded query={query} />;
+  const item = choosing && addedItems(choosing.today).find(({ challengeId }) => challengeId === id);
+  const challenge = item?.challenge ?? detail.data ?? stored;
+  useTitle(challenge?.title);
+  if (!choosing || !challenge) return <Unloaded query={choosing ? detail : query} />;
 
   const { today } = choosing;
-  const item = addedItems(today).find(({ challengeId }) => challengeId === id);
-  const challenge = item?.challenge ?? detail.data ?? stored;
-  if (!challenge) return <Unloaded query={detail} />;
 
   const facts = <ChallengeFacts challenge={challenge} today={today} finishRate={detail.data?.finishRate} />;
   const control = <AddControl wide challenge={challenge} choosing={choosing} />;
@@ -55,7 +56,7 @@ export function ChallengeScreen({
       <StateNotes challenge={challenge} date={today.date} lapsed={item.lapsed} />
       {isActive && <TrackingControl challenge={challenge} logs={today.logs} />}
       <HistoryCard challenge={challenge} />
-      <PlanCard item={item} />
+      <PlanCard item={item} today={today} />
       {facts}
       {control}
     </Screen>

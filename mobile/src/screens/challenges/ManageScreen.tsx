@@ -5,7 +5,7 @@ import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AdviceCards } from '../../components/challenges/AdviceCards';
+import { AdviceCard } from '../../components/challenges/AdviceCard';
 import { DaySummary } from '../../components/challenges/DaySummary';
 import { PickRow } from '../../components/challenges/PickRow';
 import { RestingCard } from '../../components/challenges/RestingCard';
@@ -50,7 +50,7 @@ export function ManageScreen(): ReactElement {
             <Card>
               <DaySummary choosing={choosing} />
             </Card>
-            <AdviceCards today={today} />
+            <AdviceCard today={today} />
             <SectionHeading
               title={t('choosing.manage.active')}
               link={t('choosing.manage.add')}
