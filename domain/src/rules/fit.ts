@@ -5,7 +5,7 @@ import type { Challenge } from '../schemas/challenges.ts';
 import type { Habits } from '../schemas/progress.ts';
 
 export const FIT_DAYS = 14;
-export const MIN_RECORDED_DAYS = 5;
+const MIN_RECORDED_DAYS = 5;
 const EASY_SHARE = 0.85;
 const GOOD_SHARE = 0.45;
 

@@ -15,7 +15,7 @@ import { Row } from '../ui/Row';
 
 type Props = { challenge: Challenge; choosing: Choosing };
 
-const FIT_ACCENTS = { easy: 'cyan', good: 'green', stretch: 'orange' } as const;
+const FIT_ACCENTS = { easy: 'cyan', good: 'green', stretch: 'orange', unknown: 'grey' } as const;
 
 /** A challenge is chosen by its newest terms, which hold from tomorrow at the latest. */
 export function ChallengePills({ challenge, choosing: { today, habits, joined } }: Props): ReactElement {
@@ -24,7 +24,7 @@ export function ChallengePills({ challenge, choosing: { today, habits, joined } 
   const membership = membershipOf(challenge, joined);
   return (
     <Row wrap>
-      {fit && fit !== 'unknown' && <Pill accent={FIT_ACCENTS[fit]} label={t(`choosing.fit.${fit}`)} />}
+      {fit && <Pill accent={FIT_ACCENTS[fit]} label={t(`choosing.fit.${fit}`)} />}
       <Pill accent="indigo" label={t('common.xp', { count: xpReward })} />
       <CoinPill coins={coinReward} />
       <Pill accent="grey" label={t(`sources.${challenge.source}`)} />

@@ -1,5 +1,4 @@
 import type { ChallengeFilter } from '@fitness/domain/rules/browsing';
-import { MIN_RECORDED_DAYS } from '@fitness/domain/rules/fit';
 import type { Kind } from '@fitness/domain/rules/kinds';
 import { projectToday } from '@fitness/domain/rules/projection';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
@@ -97,9 +96,7 @@ export function Picker({ choosing, start: { communityId, kind, starter } }: Prop
           />
         )}
         {!list.isStored && !list.error && <Failure of={habits} />}
-        {habits.data && habits.data.knownDays < MIN_RECORDED_DAYS && starters.offered.length === 0 && (
-          <Text variant="note">{t('choosing.littleHistory')}</Text>
-        )}
+
         {!list.isStored && !isNarrowed && filter.sort === 'fit' && <Suggestions choosing={choosing} />}
       </PagedList>
       <Dock>

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     maxWidth: 280,
     borderRadius: radius.round,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     backgroundColor: colors.inset,
   },
   chosen: { backgroundColor: colors.brand },

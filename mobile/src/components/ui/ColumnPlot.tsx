@@ -13,6 +13,8 @@ export type PlotProps = {
 
 type Props = PlotProps & { width: number; height: number };
 
+const EMPTY_BAR_HEIGHT = 4;
+
 /** Each row has a unique `x`. With a `goal`, a dashed line marks it and bars below it are pale. Load it through `Columns`. */
 export function ColumnPlot({ rows, series, label, goal = 0, width, height }: Props): ReactElement {
   const values = rows.flatMap((row) => series.map(({ yKey }) => Number(row[yKey])));
@@ -33,15 +35,16 @@ export function ColumnPlot({ rows, series, label, goal = 0, width, height }: Pro
       accessibilityLabel={label}
       renderBar={({ bar, fill }) => {
         const goalY = bar.y + bar.height * (1 - goal / bar.value);
+        const stub = bar.value === 0 ? EMPTY_BAR_HEIGHT : 0;
         return (
           <G>
             <Rect
               x={bar.x}
-              y={bar.y}
+              y={bar.y - stub}
               width={bar.width}
-              height={bar.height}
+              height={bar.height + stub}
               rx={3}
-              fill={fill}
+              fill={stub ? colors.fieldLine : fill}
               opacity={bar.value < goal ? 0.45 : 1}
             />
             {goal > 0 && bar.dataIndex === values.lastIndexOf(highest) && highest > 0 && (

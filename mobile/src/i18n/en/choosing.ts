@@ -9,7 +9,7 @@ export const choosing = {
   others: 'From other communities',
   offline: "Offline: showing your communities' challenges.",
   unreachable: "The server isn't answering: showing your communities' challenges.",
-  littleHistory: 'Gentle goals come first, until you have enough history to say how each fits you.',
+
   full: 'You can have {{max}} challenges, counting removed ones that paid today. Remove one first.',
   alreadyMet: 'Added {{title}}. You have already met it today!',
   filters: {
@@ -29,7 +29,7 @@ export const choosing = {
   noMatch: 'No challenges match',
   noMatchHelp: 'Try fewer words or filters.',
   takingPart: '{{count, number}} taking part',
-  fit: { easy: 'Easy', good: 'Good fit', stretch: 'A stretch' },
+  fit: { easy: 'Easy', good: 'Good fit', stretch: 'A stretch', unknown: 'Too little history' },
   reached: 'You reached this on {{reached}} of the last {{days}} days',
   noFit: 'Too little history to say how this fits you',
   overlaps: 'The same {{counted}} count for {{title}}',
