@@ -72,11 +72,11 @@ export function creditDay(ctx: Context, earning: Earning): void {
 
   const wasEliteOn = eliteDaysOf(ctx, earning.userId);
   let streak: Streak = streakBefore(db).get(earning) ?? NO_STREAK;
-  for (const day of [earning, ...daysAfter(db).all(earning)]) {
-    streak = advanceStreak(streak, day.date, wasEliteOn);
-    writeDay(db, { ...day, ...streak });
+  for (const { userId, date, xp, coins } of [earning, ...daysAfter(db).all(earning)]) {
+    streak = advanceStreak(streak, date, wasEliteOn);
+    writeDay(db, { userId, date, xp, coins, ...streak });
   }
-  saveStreak(db).run({ ...streak, userId: earning.userId });
+  saveStreak(db).run({ userId: earning.userId, ...streak });
 }
 
 export function daysPaidAfter({ db }: Context, userId: string, date: Day): { date: Day; coins: number }[] {

@@ -33,7 +33,7 @@ function trackFor(ctx: MemberContext, { kind, challengeId }: Body<'POST /progres
 export function logProgress(ctx: MemberContext, request: Body<'POST /progress'>): Answer<'POST /progress'> {
   const { clientId, source, value, occurredAt } = request;
   const earlier = logByClientId(ctx.db).get({ userId: ctx.userId, clientId });
-  if (isRepeat(earlier, request)) return { ...earlier, grants: [] };
+  if (isRepeat(earlier, request)) return { grants: [], ...earlier };
 
   const { log, grants } = addRecord(ctx, {
     clientId,
@@ -43,7 +43,7 @@ export function logProgress(ctx: MemberContext, request: Body<'POST /progress'>)
     track: trackFor(ctx, request),
     requestHash: requestHashOf(request),
   });
-  return { ...log, grants };
+  return { grants, ...log };
 }
 
 export function undoLog(ctx: MemberContext, clientId: string): void {

@@ -28,7 +28,7 @@ export function addRecord(ctx: MemberContext, record: NewRecord): { log: LogRow;
     track: record.track,
     date: occurredAt === ctx.now ? member.today : dayOf(occurredAt, member.zone),
   };
-  const log = { ...record, ...key, occurredAt, meal: record.meal ?? null, undone: false };
+  const log = { undone: false, ...record, ...key, occurredAt, meal: record.meal ?? null };
   insertLog(ctx.db, log);
 
   const tally = addToTally(readTally(ctx, key), log);

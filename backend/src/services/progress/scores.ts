@@ -39,5 +39,5 @@ export function addScore(
   score: { userId: string; communityId: string; date: Day; xp: number },
 ): void {
   const boards = Object.fromEntries(PERIODS.map((period) => [period, boardOf(period, score.date)]));
-  addToBoards(db).run({ ...score, ...boards, reached: nextGrantNumber(db).get().value });
+  addToBoards(db).run({ reached: nextGrantNumber(db).get().value, ...score, ...boards });
 }

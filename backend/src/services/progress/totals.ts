@@ -50,8 +50,8 @@ export function readTally({ db }: Context, key: TrackDay): Tally {
   return storedTotal(db).get(key) ?? EMPTY_TALLY;
 }
 
-export function saveTally({ db }: Context, key: TrackDay, tally: Tally): void {
-  writeTotal(db, { ...key, ...tally });
+export function saveTally({ db }: Context, key: TrackDay, { health, logged, meals }: Tally): void {
+  writeTotal(db, { health, logged, meals, ...key });
 }
 
 export function recountTally({ db }: Context, key: TrackDay, cutoff: Instant): Tally {
