@@ -14,6 +14,7 @@ const subscription = z.object({
   cents: z.number(),
   expiresAt: instant,
   renews: z.boolean(),
+  renewable: z.boolean().describe('False once its community is hidden, or the server sells nothing'),
 });
 export type Subscription = z.infer<typeof subscription>;
 

@@ -33,18 +33,17 @@ function activate(ctx: MemberContext, subscription: SubscriptionRow): void {
   else grantTier(ctx, offerId as Tier, expiresAt);
 }
 
-function priceOf(ctx: MemberContext, offerId: OfferId): number {
+/** A running subscription keeps the price that it began with. */
+function priceOf(ctx: MemberContext, offerId: OfferId, running: SubscriptionRow | undefined): number {
   const communityId = communityOf(offerId);
   if (!communityId) return PLAN_CENTS[offerId as Tier];
   const { priceTier, creatorId } = loadJoinable(ctx, communityId);
   const membership = findMembership(ctx, communityId);
-  if (
-    priceTier === 'free' ||
-    creatorId === ctx.userId ||
-    (membership?.status === 'active' && !membership.paid)
-  )
+  const isInForFree = creatorId === ctx.userId || (membership?.status === 'active' && !membership.paid);
+  const cents = running?.cents ?? MEMBERSHIP_CENTS[priceTier];
+  if (isInForFree || cents === 0)
     throw new Problem(409, 'nothing_to_buy', 'You can be in this community for free.');
-  return MEMBERSHIP_CENTS[priceTier];
+  return cents;
 }
 
 /** Buying what is still running costs nothing, and turns its renewal back on. */
@@ -65,15 +64,15 @@ export function recordEntitlement(ctx: MemberContext, request: Body<'POST /billi
   )
     return;
 
-  const cents = priceOf(ctx, offerId);
-  if (cents !== (request.cents ?? cents))
-    throw new Problem(409, 'price_changed', 'The price has changed. Look at it again.');
   const communityId = communityOf(offerId) ?? null;
   const running = db
     .select()
     .from(subscriptions)
     .where(and(subscriptionKey(userId, offerId), gt(subscriptions.expiresAt, now)))
     .get();
+  const cents = priceOf(ctx, offerId, running);
+  if (cents !== (request.cents ?? cents))
+    throw new Problem(409, 'price_changed', 'The price has changed. Look at it again.');
   db.insert(purchases)
     .values({
       userId,

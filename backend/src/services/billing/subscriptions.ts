@@ -17,11 +17,15 @@ export function stopRenewing({ db, userId }: MemberContext, offerId: string): vo
 }
 
 export function listSubscriptions(
-  { db, now, userId }: MemberContext,
+  { db, now, settings, userId }: MemberContext,
   { cursor }: Query<'GET /billing/subscriptions'>,
 ): Page<Subscription> {
   const rows = db
-    .select({ ...getTableColumns(subscriptions), communityName: communities.name })
+    .select({
+      ...getTableColumns(subscriptions),
+      communityName: communities.name,
+      hidden: communities.hidden,
+    })
     .from(subscriptions)
     .leftJoin(communities, eq(communities.id, subscriptions.communityId))
     .where(
@@ -37,6 +41,9 @@ export function listSubscriptions(
   return toPage(
     rows,
     ({ offerId }) => offerId,
-    (row) => row,
+    (row) => {
+      const renewable = settings.BILLING === 'local' && !row.hidden;
+      return { ...row, renewable, renews: row.renews && renewable };
+    },
   );
 }

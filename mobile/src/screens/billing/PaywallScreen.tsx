@@ -56,7 +56,13 @@ export function PaywallScreen(): ReactElement {
               </Row>
             ))}
             {available && offer && tier !== held && (
-              <Button label={t('billing.choose', { name })} onPress={() => setChosen(offer)} />
+              <Button
+                label={t('billing.choose', { name })}
+                onPress={() => {
+                  purchase.reset();
+                  setChosen(offer);
+                }}
+              />
             )}
           </Card>
         );

@@ -20,7 +20,14 @@ export function SubscriptionsScreen(): ReactElement {
   const subscriptions = useSubscriptions();
   const stop = useStopRenewing();
   const resume = usePurchase();
-  const card = ({ offerId: id, communityName, cents, expiresAt, renews }: Subscription): ReactElement => (
+  const card = ({
+    offerId: id,
+    communityName,
+    cents,
+    expiresAt,
+    renews,
+    renewable,
+  }: Subscription): ReactElement => (
     <Card>
       <Headline
         icon={communityName ? 'people' : 'diamond'}
@@ -28,14 +35,15 @@ export function SubscriptionsScreen(): ReactElement {
         title={communityName ?? t(`billing.tiers.${id as Tier}`)}
         note={`${monthlyPrice(cents)}\n${t(renews ? 'billing.renewsOn' : 'billing.endsOn', { date: formatInstant(expiresAt) })}`}
       />
-      {renews ? (
+      {renews && (
         <Button
           look="danger"
           label={t('billing.cancel')}
           disabled={stop.isPending}
           onPress={() => stop.mutate({ params: { id } })}
         />
-      ) : (
+      )}
+      {!renews && renewable && (
         <Button
           look="soft"
           label={t('billing.resume')}
