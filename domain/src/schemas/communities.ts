@@ -28,6 +28,7 @@ export const community = z.object({
   hidden: z.boolean(),
   kinds: z.array(z.enum(KINDS)).describe('The kinds of its challenges'),
   membership: z.enum(MEMBERSHIP_STATUSES).nullable(),
+  paidUntil: instant.nullable().describe("The end of the member's paid time, while it lasts"),
   createdAt: instant,
 });
 export type Community = z.infer<typeof community>;

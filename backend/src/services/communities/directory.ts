@@ -36,6 +36,7 @@ function selectCommunities({ db, now, userId }: MemberContext, filter: SQL | und
       ...community,
       ...rest,
       membership: membership && statusAt(membership, now),
+      paidUntil: membership?.expiresAt && membership.expiresAt > now ? membership.expiresAt : null,
     }));
 }
 

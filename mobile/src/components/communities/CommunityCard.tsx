@@ -39,6 +39,7 @@ export function CommunityCard({ community, onPress, children }: Props): ReactEle
       <Row wrap>
         <Pill accent="grey" icon="people" label={t('communities.members', { count: memberCount })} />
         <Pill accent={priceTier === 'free' ? 'indigo' : 'amber'} label={price} />
+        {community.membership === 'lapsed' && <Pill accent="red" label={t('communities.lapsed')} />}
         {community.hidden && <Pill accent="red" label={t('creator.hidden')} />}
       </Row>
       {children}

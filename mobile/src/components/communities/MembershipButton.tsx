@@ -3,60 +3,49 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { Joiner } from './Joiner';
-import { useLeave } from '../../hooks/communities/useCommunities';
+import { LeaveSheet } from './LeaveSheet';
+import { useAccount } from '../../hooks/accounts/useAccount';
 import { t } from '../../i18n';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Row } from '../ui/Row';
-import { Text } from '../ui/Text';
 
 type Props = { community: Community; addedTitles: string[] };
 
-export function MembershipButton({ community, addedTitles }: Props): ReactElement {
+export function MembershipButton({ community, addedTitles }: Props): ReactElement | null {
+  const { id: communityId, membership, hidden, creatorId } = community;
   const navigation = useNavigation();
-  const leave = useLeave();
-  const [asking, setAsking] = useState(false);
-  const params = { id: community.id };
+  const [leaving, setLeaving] = useState(false);
+  const admits = useAccount().userId === creatorId || !hidden;
 
-  if (community.membership !== 'active') {
-    const isRenewal = community.membership === 'lapsed';
-    return (
+  if (!membership || membership === 'left') {
+    return admits ? (
       <Joiner
         community={community}
-        onJoined={() =>
-          isRenewal || navigation.navigate('Picker', { communityId: community.id, starter: 'yes' })
-        }
+        onJoined={() => navigation.navigate('Picker', { communityId, starter: 'yes' })}
       >
-        {(control) => (
-          <Button {...control} label={t(isRenewal ? 'choosing.states.renew' : 'communities.join')} />
-        )}
+        {(control) => <Button {...control} label={t('communities.join')} />}
       </Joiner>
-    );
+    ) : null;
   }
   return (
     <>
       <Row>
-        <Button grow look="soft" label={t('communities.leave')} onPress={() => setAsking(true)} />
-        <Button
-          grow
-          label={t('choosing.title')}
-          onPress={() => navigation.navigate('Picker', { communityId: community.id })}
-        />
+        <Button grow look="soft" label={t('communities.leave')} onPress={() => setLeaving(true)} />
+        {membership === 'active' && (
+          <Button
+            grow
+            label={t('choosing.title')}
+            onPress={() => navigation.navigate('Picker', { communityId })}
+          />
+        )}
+        {membership === 'lapsed' && admits && (
+          <Joiner community={community}>
+            {(control) => <Button {...control} grow label={t('choosing.states.renew')} />}
+          </Joiner>
+        )}
       </Row>
-      {asking && (
-        <ConfirmSheet
-          title={t('communities.leaveTitle', { name: community.name })}
-          action={t('communities.leave')}
-          status={leave}
-          onConfirm={() => leave.mutate({ params }, { onSuccess: () => setAsking(false) })}
-          onClose={() => setAsking(false)}
-        >
-          {addedTitles.length > 0 && (
-            <Text>{t('communities.leaveLoses', { titles: addedTitles.join(', ') })}</Text>
-          )}
-          {community.priceTier !== 'free' && <Text>{t('communities.leavePaid')}</Text>}
-          <Text variant="note">{t('communities.leaveHelp')}</Text>
-        </ConfirmSheet>
+      {leaving && (
+        <LeaveSheet community={community} addedTitles={addedTitles} onClose={() => setLeaving(false)} />
       )}
     </>
   );

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   own: { backgroundColor: accents.indigo.tint },
   rank: { minWidth: 24, flexShrink: 0 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

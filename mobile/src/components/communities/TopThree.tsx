@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RankRow } from './RankRow';
 import { useLeaderboard } from '../../hooks/communities/useLeaderboard';
 import { useOnline } from '../../hooks/useApi';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 import { Failure } from '../ui/Failure';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -14,6 +15,7 @@ type Props = { communityId: string };
 export function TopThree({ communityId }: Props): ReactElement {
   const navigation = useNavigation();
   const { rows, me } = useLeaderboard(communityId, 'week');
+  useRefreshOnFocus(rows.refetch);
   const online = useOnline();
   return (
     <>

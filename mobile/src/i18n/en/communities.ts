@@ -9,14 +9,15 @@ export const communities = {
   free: 'Free',
 
   joined: 'Joined',
+  lapsed: 'Your membership has ended',
   none: 'No communities found',
   noneHelp: 'Try other words, or come back when creators have started some.',
   join: 'Join',
   leave: 'Leave',
   leaveTitle: 'Leave {{name}}?',
   leaveHelp: 'Your history and what you earned stay.',
-  leavePaid:
-    "Any subscription stops renewing. You can come back free until the month that you've paid for ends.",
+  leavePaid: 'Your subscription stops renewing. You can come back free until {{date}}.',
+  returnCosts: 'Coming back costs {{price}}.',
   leaveLoses: 'These leave Today: {{titles}}.',
   challenges: 'Challenges',
 

@@ -1,5 +1,6 @@
 import { addedItems } from '@fitness/domain/rules/dayPlan';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement } from 'react';
 
 import { CommunityControls } from '../../components/admin/CommunityControls';
 import { CommunityCard } from '../../components/communities/CommunityCard';
@@ -20,10 +21,15 @@ export function CommunityScreen({
     params: { id },
   },
 }: Props): ReactElement {
+  const navigation = useNavigation();
   const detail = useCommunity(id);
   const { query, choosing } = useChoosing();
   const user = useProfile().data;
   const community = detail.data ?? choosing?.joined?.find((other) => other.id === id);
+  const title = community?.name;
+  useLayoutEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
   if (!community || !choosing) return <Unloaded query={choosing ? detail : query} />;
 
   const added = addedItems(choosing.today).filter(({ challenge }) => challenge.communityId === id);

@@ -16,10 +16,12 @@ type Props = { route: { params: { id: string } } };
 export function LeaderboardScreen({ route }: Props): ReactElement {
   const [period, setPeriod] = useState<Period>('week');
   const { rows, me } = useLeaderboard(route.params.id, period);
+  // The last period's figures must not stand under this one's name.
+  const ranked = rows.isPlaceholderData ? undefined : rows.data;
   return (
     <OnlineOnly>
       <PagedList
-        pages={{ ...rows, data: rows.data?.map((row) => ({ ...row, id: `${row.rank}` })) }}
+        pages={{ ...rows, data: ranked?.map((row) => ({ ...row, id: `${row.rank}` })) }}
         render={(row) => <RankRow row={row} isOwn={row.userId === me?.userId} />}
         blank={
           <Blank icon="trophy-outline" title={t('leaderboard.empty')} help={t('leaderboard.emptyHelp')} />
