@@ -19,7 +19,8 @@ test('emails and names are unique whatever their case or composition', async () 
     'accessToken',
   );
   await member({ displayName: 'Straße' });
-  await expect(member({ displayName: 'STRASSE' })).rejects.toThrow('name_taken');
+  for (const displayName of ['STRASSE', 'former MEMBER'])
+    await expect(member({ displayName })).rejects.toThrow('name_taken');
 });
 
 test('tokens expire, rotate with a grace for a lost reply, and end at sign-out', async () => {

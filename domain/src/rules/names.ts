@@ -15,3 +15,6 @@ export function comparisonKey(text: string): string {
 export function placeholderName(userId: string): string {
   return `member_${userId.slice(-10)}`;
 }
+
+/** What every deleted account is called, so nobody else can be. */
+export const FORMER_MEMBER = 'Former member';

@@ -22,6 +22,7 @@ export const signUpInput = z.object({ email, password: newPassword, timezone: ti
 
 const currentPassword = password.min(1, 'Enter your password');
 export const passwordChange = z.object({ password: currentPassword, newPassword });
+export const accountDeletion = z.object({ password: currentPassword });
 export const passwordReset = z.object({ email, code: line(1, 40), newPassword });
 
 export const profileInput = z.object({
@@ -105,7 +106,7 @@ export const accountEndpoints = {
   'DELETE /me': {
     summary: 'Delete the account, at once and for good',
     rate: 'credentials',
-    body: z.object({ password: currentPassword }),
+    body: accountDeletion,
   },
   'GET /me': { summary: 'The signed-in member', response: user },
   'PATCH /me': { summary: 'Change the profile', body: profileInput.partial(), response: user },

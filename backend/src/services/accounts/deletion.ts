@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from '@fitness/domain/rules/names';
 import { and, eq } from 'drizzle-orm';
 
 import { requirePassword } from './passwords.ts';
@@ -95,7 +96,7 @@ function eraseAccount(ctx: MemberContext): void {
     .set({
       email: '',
       emailKey: key,
-      displayName: 'Former member',
+      displayName: FORMER_MEMBER,
       nameKey: key,
       passwordHash: '',
       role: 'member',

@@ -25,7 +25,8 @@ function setPassword(ctx: Context, userId: string, passwordHash: string, keptDev
 export async function requirePassword(store: Store<MemberContext>, password: string): Promise<void> {
   const { passwordHash } = store.read((ctx) => loadUser(ctx, ctx.userId));
   if (await passwordMatches(passwordHash, password)) return;
-  throw new Problem(403, 'wrong_credentials', 'The password is wrong.');
+  const message = 'The password is wrong.';
+  throw new Problem(403, 'wrong_credentials', message, { errors: [{ field: 'password', message }] });
 }
 
 export async function changePassword(

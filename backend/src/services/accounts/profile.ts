@@ -1,6 +1,6 @@
 import { DAY_MS, dayOf, shiftInstant } from '@fitness/domain/rules/days';
 import { levelOf } from '@fitness/domain/rules/level';
-import { comparisonKey } from '@fitness/domain/rules/names';
+import { comparisonKey, FORMER_MEMBER } from '@fitness/domain/rules/names';
 import { streakShownOn } from '@fitness/domain/rules/streak';
 import type { User } from '@fitness/domain/schemas/accounts';
 import type { Body } from '@fitness/domain/schemas/api';
@@ -27,6 +27,7 @@ export function readProfile(ctx: MemberContext): User {
 function claimName({ db, userId }: MemberContext, displayName: string): Partial<UserRow> {
   const nameKey = comparisonKey(displayName);
   if (
+    nameKey === comparisonKey(FORMER_MEMBER) ||
     db
       .select({ id: users.id })
       .from(users)

@@ -1,10 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { accountDeletion } from '@fitness/domain/schemas/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 
+import { besideField } from '../../hooks/accounts/besideField';
 import { useDeleteAccount } from '../../hooks/accounts/useSignIn';
 import { useHasUnusedCodes } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
+import { BoundField } from '../ui/BoundField';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
@@ -12,14 +16,20 @@ type Props = { coins: number; onClose: () => void };
 
 export function DeleteAccountSheet({ coins, onClose }: Props): ReactElement {
   const deletion = useDeleteAccount();
-  const [password, setPassword] = useState('');
   const hasCodes = useHasUnusedCodes();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(accountDeletion),
+    defaultValues: { password: '' },
+  });
+  const submit = handleSubmit(({ password }) =>
+    deletion.mutate(password, { onError: besideField(deletion, ['password'], setError) }),
+  );
   return (
     <ConfirmSheet
       title={t('settings.deletion.title')}
       action={t('settings.deletion.action')}
       status={deletion}
-      onConfirm={() => deletion.mutate(password)}
+      onConfirm={() => submit()}
       onClose={onClose}
     >
       <Text>{t('settings.deletion.help')}</Text>
@@ -30,13 +40,13 @@ export function DeleteAccountSheet({ coins, onClose }: Props): ReactElement {
         />
       )}
       {hasCodes && <Notice accent="amber" text={t('settings.deletion.codes')} />}
-      <Field
+      <BoundField
         secureTextEntry
+        control={control}
+        name="password"
         label={t('accounts.password')}
         autoCapitalize="none"
         autoComplete="current-password"
-        value={password}
-        onChangeText={setPassword}
       />
     </ConfirmSheet>
   );

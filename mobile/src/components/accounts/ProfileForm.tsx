@@ -1,11 +1,12 @@
 import { profileInput, type User } from '@fitness/domain/schemas/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
 
 import { Avatar } from './Avatar';
 import { InterestChips } from './InterestChips';
+import { besideField } from '../../hooks/accounts/besideField';
 import { useAvatarUpload, useEditProfile } from '../../hooks/accounts/useProfile';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { t } from '../../i18n';
@@ -19,21 +20,24 @@ import { Text } from '../ui/Text';
 
 type Props = { user: User };
 
-const FORM = profileInput.pick({ displayName: true, timezone: true });
+const FORM = profileInput.pick({ displayName: true, interests: true, timezone: true });
 
 export function ProfileForm({ user }: Props): ReactElement {
   const navigation = useNavigation();
   const save = useEditProfile();
   const upload = useAvatarUpload();
   const picture = usePictureUpload((body) => upload.mutateAsync({ body }));
-  const [interests, setInterests] = useState(user.interests);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(FORM),
     defaultValues: user,
   });
+  const { field: interests } = useController({ control, name: 'interests' });
   const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   const submit = handleSubmit((values) =>
-    save.mutate({ ...values, interests }, { onSuccess: () => navigation.goBack() }),
+    save.mutate(values, {
+      onSuccess: () => navigation.goBack(),
+      onError: besideField(save, ['displayName'], setError),
+    }),
   );
   return (
     <>
@@ -54,7 +58,7 @@ export function ProfileForm({ user }: Props): ReactElement {
           label={t('accounts.displayName')}
           autoCorrect={false}
         />
-        <InterestChips interests={interests} onChange={setInterests} />
+        <InterestChips interests={interests.value} onChange={interests.onChange} />
         <BoundField
           control={control}
           name="timezone"
@@ -67,7 +71,7 @@ export function ProfileForm({ user }: Props): ReactElement {
           <Button
             look="soft"
             label={t('settings.useDeviceZone', { zone: deviceZone })}
-            onPress={() => setValue('timezone', deviceZone)}
+            onPress={() => setValue('timezone', deviceZone, { shouldDirty: true, shouldValidate: true })}
           />
         )}
       </Screen>

@@ -1,13 +1,13 @@
 import type { Day } from '@fitness/domain/rules/days';
 import { KIND_RULES, KINDS } from '@fitness/domain/rules/kinds';
 import type { Challenge } from '@fitness/domain/schemas/challenges';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { CHALLENGE_FORM, challengeFormValues } from '../../hooks/creator/challengeForm';
+import { besideField } from '../../hooks/accounts/besideField';
+import { challengeFormValues, resolveChallenge } from '../../hooks/creator/challengeForm';
 import { useCreatorChange } from '../../hooks/creator/useCreator';
 import { t } from '../../i18n';
 import { BoundChoices } from '../ui/BoundChoices';
@@ -37,16 +37,17 @@ export function ChallengeForm({ communityId, today, challenge }: Props): ReactEl
   const [clientId] = useState(randomUUID);
   const [ending, setEnding] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
-    resolver: zodResolver(CHALLENGE_FORM),
+    resolver: resolveChallenge,
     defaultValues: challengeFormValues(challenge, today),
   });
   const { units } = KIND_RULES[useWatch({ control, name: 'kind' })];
   const isFixed = Boolean(challenge?.participantCount);
 
   const leave = { onSuccess: () => navigation.goBack() };
+  const onError = besideField(edit, ['startDate', 'endDate'], setError);
   const submit = handleSubmit((body) => {
     if (body.endDate && body.endDate < today) setError('endDate', { message: t('creator.dayPassed') });
-    else if (challenge) edit.mutate({ params: { id: challenge.id }, body }, leave);
+    else if (challenge) edit.mutate({ params: { id: challenge.id }, body }, { ...leave, onError });
     else create.mutate({ params: { id: communityId }, body: { ...body, clientId } }, leave);
   });
   return (

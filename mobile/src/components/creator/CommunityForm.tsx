@@ -74,7 +74,11 @@ export function CommunityForm({ community }: Props): ReactElement {
         />
         <Failure of={picture} />
       </Screen>
-      <SaveDock status={save} form={formState} onSave={() => submit()} />
+      <SaveDock
+        status={save}
+        form={{ errors: formState.errors, isDirty: formState.isDirty || cover !== undefined }}
+        onSave={() => submit()}
+      />
     </>
   );
 }

@@ -2,6 +2,8 @@ import type { Day } from '@fitness/domain/rules/days';
 import { KIND_RULES } from '@fitness/domain/rules/kinds';
 import { challengeFields, challengeInput, type Challenge } from '@fitness/domain/schemas/challenges';
 import { dayInput } from '@fitness/domain/schemas/fields';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Resolver } from 'react-hook-form';
 import { z } from 'zod';
 
 import { orBlank, typedNumber } from '../formFields';
@@ -9,30 +11,26 @@ import { orBlank, typedNumber } from '../formFields';
 const { shape } = challengeFields;
 const whole = typedNumber({ whole: true });
 
-export const CHALLENGE_FORM = z
-  .object({
-    ...shape,
-    goal: z.string(),
-    xpReward: whole.pipe(shape.xpReward),
-    coinReward: whole.pipe(shape.coinReward),
-    endDate: orBlank(dayInput, null),
-  })
-  // Whether "10,000" is ten thousand depends on the kind.
-  .transform((values, context) => {
-    const { data: goal = 0, error } = typedNumber({ whole: KIND_RULES[values.kind].whole }).safeParse(
-      values.goal,
-    );
-    const issues =
-      error?.issues.map((issue) => ({ ...issue, path: ['goal'] })) ??
-      challengeInput.safeParse({ ...values, goal }).error?.issues;
-    for (const { path, message } of issues ?? []) context.addIssue({ code: 'custom', path, message });
-    return { ...values, goal };
-  });
+const typedFields = z.object({
+  ...shape,
+  goal: z.string(),
+  xpReward: whole.pipe(shape.xpReward),
+  coinReward: whole.pipe(shape.coinReward),
+  endDate: orBlank(dayInput, null),
+});
+type Typed = z.input<typeof typedFields>;
 
-export function challengeFormValues(
-  challenge: Challenge | undefined,
-  today: Day,
-): z.input<typeof CHALLENGE_FORM> {
+/** Built for the chosen kind, which decides whether "10,000" is ten thousand. */
+export const resolveChallenge: Resolver<Typed, unknown, z.output<typeof challengeInput>> = (
+  values,
+  ...rest
+) => {
+  const goal = typedNumber({ whole: KIND_RULES[values.kind].whole });
+  const read: z.ZodType<z.input<typeof challengeInput>, Typed> = typedFields.extend({ goal });
+  return zodResolver(read.pipe(challengeInput))(values, ...rest);
+};
+
+export function challengeFormValues(challenge: Challenge | undefined, today: Day): Typed {
   const {
     title = '',
     kind = 'steps',

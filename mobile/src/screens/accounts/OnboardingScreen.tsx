@@ -12,6 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { Failure } from '../../components/ui/Failure';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { besideField } from '../../hooks/accounts/besideField';
 import { useProfile, useSaveProfile } from '../../hooks/accounts/useProfile';
 import { t } from '../../i18n';
 import { announce } from '../../services/toasts';
@@ -27,14 +28,17 @@ export function OnboardingScreen(): ReactElement {
   const user = useProfile().data;
   const save = useSaveProfile();
   const [interests, setInterests] = useState<Kind[]>(user?.interests ?? []);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(FORM),
     defaultValues: {
       displayName: !user || user.displayName === placeholderName(user.id) ? '' : user.displayName,
     },
   });
   const submit = handleSubmit((values) =>
-    save.mutate({ body: { ...values, interests } }, { onSuccess: () => setStep(1) }),
+    save.mutate(
+      { body: { ...values, interests } },
+      { onSuccess: () => setStep(1), onError: besideField(save, ['displayName'], setError) },
+    ),
   );
 
   const asked = ASKED[step - 1];

@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { BoundField } from '../../components/ui/BoundField';
 import { SaveDock } from '../../components/ui/SaveDock';
 import { Screen } from '../../components/ui/Screen';
+import { besideField } from '../../hooks/accounts/besideField';
 import { useChangePassword } from '../../hooks/accounts/useSignIn';
 import { t } from '../../i18n';
 import { announce } from '../../services/toasts';
@@ -14,7 +15,7 @@ import { announce } from '../../services/toasts';
 export function PasswordScreen(): ReactElement {
   const navigation = useNavigation();
   const change = useChangePassword();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(passwordChange),
     defaultValues: { password: '', newPassword: '' },
   });
@@ -22,7 +23,8 @@ export function PasswordScreen(): ReactElement {
     announce('success', t('settings.password.changed'));
     navigation.goBack();
   };
-  const submit = handleSubmit((body) => change.mutate({ body }, { onSuccess }));
+  const onError = besideField(change, ['password'], setError);
+  const submit = handleSubmit((body) => change.mutate({ body }, { onSuccess, onError }));
   return (
     <>
       <Screen>

@@ -10,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { Failure } from '../../components/ui/Failure';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { besideField } from '../../hooks/accounts/besideField';
 import { useSignIn, type EntryMode } from '../../hooks/accounts/useSignIn';
 import { t } from '../../i18n';
 import { colors } from '../../theme/tokens';
@@ -22,11 +23,13 @@ export function SignInScreen({ route }: Props): ReactElement {
   const mode: EntryMode = route.name === 'SignIn' ? 'signIn' : 'signUp';
   const navigation = useNavigation();
   const signIn = useSignIn(mode);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(FORMS[mode]),
     defaultValues: { email: '', password: '' },
   });
-  const submit = handleSubmit((values) => signIn.mutate(values));
+  const submit = handleSubmit((values) =>
+    signIn.mutate(values, { onError: besideField(signIn, ['email'], setError) }),
+  );
   return (
     <Screen untitled>
       <Text variant="display" centred>
