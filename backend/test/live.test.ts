@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import { MINUTE_MS } from '@fitness/domain/rules/days';
 import type { Said, ServerMessage } from '@fitness/domain/rules/liveRoom';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
 
 import { testWorld } from './support/testWorld.ts';
@@ -88,4 +88,29 @@ test("a late joiner gets the room's state; the host's events, the size and the r
   late.say({ type: 'chat', text: 'x'.repeat(5000) });
   expect(await late.closed).toBe(1009);
   await stage.hears({ type: 'leave', present: 2 });
+});
+
+test('a member on two devices is one person', async () => {
+  const { world, member, enter } = await liveWorld();
+  world.clock.advance(6 * MINUTE_MS);
+  await (await enter(member.accessToken())).hears({ type: 'join' });
+  await (await enter(member.accessToken())).hears({ type: 'join', present: 1 });
+});
+
+test('a database fault drops one connection, and the room is there to come back to', async () => {
+  const { world, member, enter } = await liveWorld();
+  world.clock.advance(6 * MINUTE_MS);
+  const guest = await enter(member.accessToken());
+  guest.say({ type: 'chat', text: 'Before' });
+  await guest.hears({ text: 'Before' });
+
+  const logged = vi.spyOn(world.app.log, 'error').mockReturnValue();
+  vi.spyOn(world.runtime, 'read').mockImplementationOnce(() => {
+    throw new Error('disk I/O error');
+  });
+  guest.say({ type: 'chat', text: 'During' });
+  expect([await guest.closed, logged.mock.calls.length]).toEqual([1011, 1]);
+  const back = await enter(member.accessToken());
+  await back.hears({ type: 'state' });
+  expect(back.heard[0]).toMatchObject({ room: { messages: [{ text: 'Before' }] } });
 });

@@ -24,7 +24,7 @@ function parseMessage(text: string): ClientMessage | undefined {
 }
 
 export async function liveSockets(app: FastifyInstance, { runtime }: { runtime: Runtime }): Promise<void> {
-  const hub = new LiveHub(runtime);
+  const hub = new LiveHub(runtime, (error) => app.log.error(error));
   const frames = new Map<Peer, number>();
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
 

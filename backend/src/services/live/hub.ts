@@ -34,17 +34,23 @@ interface OpenRoom {
   recent: Map<string, number[]>;
 }
 
+const SERVER_FAULT = 1011;
 const MAX_PRESENT = 1000;
 const SEATS_A_MEMBER = 3;
 const MAX_QUESTIONS = 200;
 const BURST = { messages: 10, withinMs: 10_000 };
+
+const peopleIn = ({ seats }: OpenRoom): number => new Set([...seats].map(({ userId }) => userId)).size;
 
 /** The rooms of this process. They live in memory, so a restart empties them. */
 export class LiveHub {
   private readonly rooms = new Map<string, OpenRoom>();
   private readonly seats = new Map<Peer, Seat>();
 
-  constructor(private readonly store: Store) {}
+  constructor(
+    private readonly store: Store,
+    private readonly logFault: (error: unknown) => void,
+  ) {}
 
   isSeated(peer: Peer): boolean {
     return this.seats.has(peer);
@@ -66,25 +72,32 @@ export class LiveHub {
     const room = this.roomOf(seat.channel);
     this.seats.delete(peer);
     room.seats.delete(seat);
-    this.broadcast(room, { type: 'leave', name: seat.name, present: room.seats.size });
+    this.broadcast(room, { type: 'leave', name: seat.name, present: peopleIn(room) });
   }
 
   /** Shows out whoever may no longer be here, and forgets the rooms that are over. */
   sweep(): void {
     for (const { peer, channel, token } of this.seats.values())
       this.orEject(peer, () => void this.store.read((ctx) => admitToRoom(ctx, channel, token)));
-    for (const channel of this.rooms.keys())
-      if (!this.store.read((ctx) => isOpenAt(readSession(ctx, channel), Date.parse(ctx.now))))
-        this.rooms.delete(channel);
+    try {
+      for (const channel of this.rooms.keys())
+        if (!this.store.read((ctx) => isOpenAt(readSession(ctx, channel), Date.parse(ctx.now))))
+          this.rooms.delete(channel);
+    } catch (error) {
+      this.logFault(error);
+    }
   }
 
   private orEject(peer: Peer, step: () => void): void {
     try {
       step();
     } catch (error) {
-      if (!(error instanceof Problem)) throw error;
       this.leave(peer);
-      peer.close(error.status === 401 ? CLOSE_CODES.signedOut : CLOSE_CODES.refused, error.message);
+      if (error instanceof Problem)
+        return peer.close(error.status === 401 ? CLOSE_CODES.signedOut : CLOSE_CODES.refused, error.message);
+      // Thrown from a socket's listener or a timer, it would stop the whole server.
+      this.logFault(error);
+      peer.close(SERVER_FAULT, '');
     }
   }
 
@@ -118,7 +131,7 @@ export class LiveHub {
     tell(peer, { type: 'state', room: room.state, now });
     this.seats.set(peer, seat);
     room.seats.add(seat);
-    this.broadcast(room, { type: 'join', name, present: room.seats.size });
+    this.broadcast(room, { type: 'join', name, present: peopleIn(room) });
   }
 
   private speak(
