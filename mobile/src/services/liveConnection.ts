@@ -70,11 +70,8 @@ export function connectLive(channel: string, onChange: (view: LiveView) => void)
       if (code === CLOSE_CODES.refused) return update({ status: 'refused', reason });
       update({ status: 'offline' });
       // Any request renews an expired access token.
-      const renewed = code === CLOSE_CODES.signedOut ? [send('GET /me')] : [];
-      retry = setTimeout(
-        () => void Promise.allSettled(renewed).then(open),
-        backoffMs(failures++, LONGEST_RETRY_MS),
-      );
+      const renewed = Promise.allSettled(code === CLOSE_CODES.signedOut ? [send('GET /me')] : []);
+      retry = setTimeout(() => void renewed.then(open), backoffMs(failures++, LONGEST_RETRY_MS));
     };
   }
 

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useServiceInfo } from '../../hooks/accounts/useProfile';
-import { useAskCoach } from '../../hooks/coach/useCoach';
+import { isOverQuota, useAskCoach } from '../../hooks/coach/useCoach';
 import { useToday } from '../../hooks/progress/useToday';
 import { useOnline } from '../../hooks/useApi';
 import { t } from '../../i18n';
@@ -37,14 +37,17 @@ export function CoachChat({ messages, quota: { date, used, limit }, onEarlier }:
       left > 0 &&
       ask.mutateAsync(message).then(
         () => true,
-        () => false,
+        (error: unknown) => {
+          setPrompting(isOverQuota(error));
+          return false;
+        },
       )
     );
   };
   const note = (
     <>
       <OfflineNotice />
-      {ask.error && left > 0 && (
+      {ask.error && !isOverQuota(ask.error) && (
         <Notice text={isRefusal(ask.error) ? ask.error.message : t('coach.unavailable')} />
       )}
       <Text variant="note">{t('coach.left', { count: left, limit })}</Text>
@@ -54,7 +57,7 @@ export function CoachChat({ messages, quota: { date, used, limit }, onEarlier }:
     <Conversation
       label={t('coach.message')}
       maxLength={2000}
-      newest={messages[0]?.id}
+      opensAt="end"
       note={note}
       busy={ask.isPending || !online}
       onSend={onSend}

@@ -38,7 +38,12 @@ export function LiveRoomView({ session: { title, channel, hostId } }: Props): Re
   return (
     <>
       <View style={styles.pinned}>
-        <Headline icon="radio" accent="red" title={title} note={t('live.present', { count: room.present })}>
+        <Headline
+          icon="radio"
+          accent="red"
+          title={title}
+          note={status === 'open' ? t('live.present', { count: room.present }) : t('live.reconnecting')}
+        >
           {room.timer && <PinnedTimer key={room.timer.endsAt} timer={room.timer} clockOffset={clockOffset} />}
         </Headline>
         {isHost && (
@@ -65,7 +70,7 @@ export function LiveRoomView({ session: { title, channel, hostId } }: Props): Re
       <Conversation
         label={t(isChat ? 'coach.message' : 'live.question')}
         maxLength={MAX_LIVE_TEXT}
-        newest={isChat ? room.messages.at(-1)?.id : undefined}
+        opensAt={isChat ? 'end' : 'start'}
         busy={status === 'offline'}
         note={
           status === 'offline' && <Notice accent="grey" icon="cloud-offline" text={t('common.offline')} />
@@ -85,7 +90,12 @@ export function LiveRoomView({ session: { title, channel, hostId } }: Props): Re
               />
             ))
           : questions.map((question) => (
-              <QuestionBubble key={question.id} question={question} send={isHost ? send : undefined} />
+              <QuestionBubble
+                key={question.id}
+                question={question}
+                send={isHost ? send : undefined}
+                offline={status === 'offline'}
+              />
             ))}
       </Conversation>
     </>

@@ -10,11 +10,13 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { besideField } from '../../hooks/accounts/besideField';
 import { useSchedule } from '../../hooks/live/useLive';
 import { t } from '../../i18n';
 import { BoundChoices } from '../ui/BoundChoices';
 import { BoundField } from '../ui/BoundField';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Text } from '../ui/Text';
 
 type Props = { communityId: string; today: Today; onClose: () => void };
 
@@ -29,14 +31,19 @@ const FORM = sessionInput.omit({ startsAt: true }).extend({
 export function ScheduleSheet({ communityId: id, today, onClose }: Props): ReactElement {
   const schedule = useSchedule();
   const [clientId] = useState(randomUUID);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(FORM),
     defaultValues: { title: '', kind: 'coach' as const, date: today.date, time: '' },
   });
   const submit = handleSubmit(({ date, time, ...rest }) =>
     schedule.mutate(
       { params: { id }, body: { ...rest, clientId, startsAt: instantAt(date, time, today.timezone) } },
-      { onSuccess: onClose },
+      {
+        onSuccess: onClose,
+        onError: besideField(schedule, ['startsAt'], (_, error) =>
+          setError(date < today.date ? 'date' : 'time', error),
+        ),
+      },
     ),
   );
   return (
@@ -57,6 +64,7 @@ export function ScheduleSheet({ communityId: id, today, onClose }: Props): React
       {(['title', 'date', 'time'] as const).map((name) => (
         <BoundField key={name} control={control} name={name} label={t(`live.fields.${name}`)} />
       ))}
+      <Text variant="note">{t('live.scheduleHelp', { zone: today.timezone })}</Text>
     </ConfirmSheet>
   );
 }

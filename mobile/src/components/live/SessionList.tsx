@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { SessionCard } from './SessionCard';
 import { useServiceInfo } from '../../hooks/accounts/useProfile';
 import { useSessions } from '../../hooks/live/useLive';
+import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
 import { Failure } from '../ui/Failure';
 import { Text } from '../ui/Text';
@@ -12,6 +13,7 @@ type Props = { community: Community };
 
 function Sessions({ community }: Props): ReactElement {
   const sessions = useSessions(community.id);
+  useRefreshOnFocus(sessions.refetch);
   return (
     <>
       {Boolean(sessions.data?.length) && <Text variant="heading">{t('live.upcoming')}</Text>}

@@ -5,12 +5,17 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { refresh } from '../../services/account';
+import { RequestFailure } from '../../services/failure';
 import { send } from '../../services/http/client';
 import { useAccount } from '../accounts/useAccount';
 import { useAnswer, usePages, type Pages } from '../useApi';
 
 export const useThread = (): Pages<CoachMessage> => usePages('GET /coach');
 export const useQuota = (): UseQueryResult<Answer<'GET /coach/quota'>> => useAnswer('GET /coach/quota');
+
+/** Another device can use up the day's messages without this one knowing. */
+export const isOverQuota = (error: unknown): boolean =>
+  error instanceof RequestFailure && error.problem?.code === 'quota_reached';
 
 /** Stays pending until the thread shows the reply. Asking the same again after a failure repeats the same request. */
 export function useAskCoach(): UseMutationResult<void, Error, string> {
