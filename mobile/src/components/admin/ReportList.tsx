@@ -35,7 +35,12 @@ export function ReportList({ children }: PropsWithChildren): ReactElement {
   const dismiss = useControl('POST /admin/bug-reports/:id/dismiss');
   const onError = ({ message }: Error): void => announce('error', message);
   const onSuccess = ({ coinsGranted }: BugReport): void =>
-    announce('success', t('reports.paid', { coins: t('common.coins', { count: coinsGranted }) }));
+    announce(
+      'success',
+      t(coinsGranted > 0 ? 'reports.paid' : 'reports.unpaid', {
+        coins: t('common.coins', { count: coinsGranted }),
+      }),
+    );
   const card = ({ id, memberName, createdAt, text, device, screenshotUrl }: QueuedReport): ReactElement => (
     <Card>
       <Headline icon="bug" accent="cyan" title={memberName} note={formatInstant(createdAt)} />

@@ -1,4 +1,4 @@
-import type { QueuedReport } from '@fitness/domain/schemas/reports';
+import type { BugReport, QueuedReport } from '@fitness/domain/schemas/reports';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
@@ -6,7 +6,7 @@ import { useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { send } from '../../services/http/client';
-import { useAnswer, usePages, type Pages } from '../useApi';
+import { useAction, useAnswer, usePages, type Action, type Pages } from '../useApi';
 
 export const useNewReports = (): Pages<QueuedReport> => usePages('GET /admin/bug-reports');
 export const useScreenshot = (id: string): UseQueryResult<{ uri: string }> =>
@@ -18,14 +18,16 @@ export function describeDevice(): string {
   return `${system} · ${Constants.expoConfig?.slug} ${Constants.expoConfig?.version}`.slice(0, 500);
 }
 
-/** If only the screenshot fails, sending again repeats the same report. */
-export function useSendReport(): UseMutationResult<void, Error, { text: string; screenshot?: Uint8Array }> {
+/** Sending the same text again after a failure repeats the same report. */
+export function useSendReport(): UseMutationResult<BugReport, Error, string> {
   const last = useRef({ text: '', clientId: '' });
   return useMutation({
-    async mutationFn({ text, screenshot }) {
+    mutationFn(text) {
       if (last.current.text !== text) last.current = { text, clientId: randomUUID() };
-      const { id } = await send('POST /bug-reports', { body: { ...last.current, device: describeDevice() } });
-      if (screenshot) await send('PUT /bug-reports/:id/screenshot', { params: { id }, body: screenshot });
+      return send('POST /bug-reports', { body: { ...last.current, device: describeDevice() } });
     },
   });
 }
+
+export const useAttachScreenshot = (): Action<'PUT /bug-reports/:id/screenshot'> =>
+  useAction('PUT /bug-reports/:id/screenshot', []);

@@ -63,9 +63,11 @@ export const reports = {
   device: 'Sent with it: {{device}}',
   send: 'Send report',
   thanks: 'Thanks — coins will arrive when we confirm.',
+  notAttached: 'Your report arrived without its screenshot. {{reason}}',
   none: 'No reports are waiting',
   screenshot: 'Screenshot',
   confirm: 'Confirm',
   dismiss: 'Dismiss',
   paid: 'Confirmed, for {{coins}}',
+  unpaid: "Confirmed, with no coins: this member has had this month's 5 paid reports",
 } as const;
