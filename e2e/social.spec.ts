@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import {
@@ -12,6 +13,8 @@ import {
   sees,
   signIn,
   test,
+  text,
+  tick,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
 import { issueResetCode } from '../backend/src/services/accounts/passwords.ts';
@@ -20,6 +23,9 @@ const picture = () =>
   sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
+
+/** The error under a field, as opposed to one at the foot of its form. */
+const errorAt = (page: Page, label: string) => text(page, label).locator('..').getByRole('alert');
 
 test('a creator publishes a paid community; a member buys, adds, completes and ranks; and they meet live', async ({
   page,
@@ -44,6 +50,8 @@ test('a creator publishes a paid community; a member buys, adds, completes and r
   await button(page, 'Save').click();
 
   await button(page, 'New challenge').click();
+  await button(page, 'Save').click();
+  for (const label of ['Title', 'Daily goal']) await expect(errorAt(page, label)).toBeVisible();
   await field(page, 'Title').fill('Twenty pages');
   await choice(page, 'Reading').click();
   await field(page, 'Daily goal').fill('20,5');
@@ -54,6 +62,9 @@ test('a creator publishes a paid community; a member buys, adds, completes and r
   await button(page, 'Save').click();
   await button(page, 'Schedule a session').click();
   await field(page, 'Title').fill('Read along');
+  await field(page, /^Time/).fill('1 am');
+  await confirm(page, 'Save');
+  await expect(errorAt(page, 'Time, such as 18:30')).toHaveText('That time has passed');
   await field(page, /^Time/).fill(
     new Date(Date.now() + 300_000).toLocaleTimeString('en-GB', {
       timeZone: world.timezone,
@@ -157,11 +168,16 @@ test('check 11: a confirmed bug report pays 25 coins', async ({
   await signIn(page, member);
   await page.goto('/app/report');
   await field(page, 'What went wrong?').fill('The chart is empty after midnight.');
-  await chooseFile(page, 'Attach a screenshot', 'screen.png', await picture());
+  await chooseFile(page, 'Attach a screenshot', 'screen.png', Buffer.from('not a picture'));
   await expect(button(page, 'Remove the screenshot')).toBeVisible();
   await inspect(page, 'bug-report');
   await button(page, 'Send report').click();
   await sees(page, 'Thanks — coins will arrive when we confirm.');
+  await sees(page, /^Your report arrived without its screenshot/);
+  await inspect(page, 'bug-report-sent');
+  await chooseFile(page, 'Attach a screenshot', 'screen.png', await picture());
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(button(page, 'Done')).toBeEnabled();
 
   const desk = await browser.newPage({ baseURL, viewport });
   await signIn(desk, await world.operator());
@@ -192,10 +208,20 @@ test('a member resets and changes the password, edits the profile, and deletes t
 
   await openTab(page, 'Profile');
   await button(page, 'Change password').click();
-  await field(page, 'Current password').fill('first new one');
+  await field(page, 'Current password').fill('a guess');
   await field(page, 'New password').fill('second new one');
   await button(page, 'Save').click();
+  await expect(errorAt(page, 'Current password')).toHaveText('The password is wrong.');
+  await field(page, 'Current password').fill('first new one');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await button(page, 'Save').click();
   await button(page, 'Edit profile').click();
+  await tick(page, 'Reading').click();
+  await button(page, 'Back').click();
+  await confirm(page, 'Not now');
+  await field(page, 'Display name').fill('person2');
+  await button(page, 'Save').click();
+  await expect(errorAt(page, 'Display name')).toHaveText('Someone already has that name.');
   await chooseFile(page, 'Choose a picture', 'me.png', await picture());
   await field(page, 'Display name').fill('WWWWWWWWWWWWWWWWWWWW');
   await inspect(page, 'edit-profile');
@@ -204,9 +230,149 @@ test('a member resets and changes the password, edits the profile, and deletes t
 
   await button(page, 'Delete account').click();
   for (const warning of [/lose 30 coins/, /^Your wallet has codes/]) await sees(page, warning);
+  await field(page, 'Password').fill('a guess');
+  await confirm(page, 'Delete for good');
+  await expect(errorAt(page, 'Password')).toHaveText('The password is wrong.');
   await field(page, 'Password').fill('second new one');
   await inspect(page, 'delete');
   await confirm(page, 'Delete for good');
   await sees(page, 'Welcome back');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(member.id);
+});
+
+test('the coach offers an upgrade when another device used the last message', async ({ page, world }) => {
+  const member = await world.member();
+  await signIn(page, member);
+  await openTab(page, 'Coach');
+  await sees(page, '10 of 10 messages left today');
+  for (let count = 0; count < 10; count++)
+    await member.call('POST /coach', { body: { message: `Tip ${count}?` } });
+  await field(page, 'Message').fill('One more');
+  await button(page, 'Send').click();
+  await expect(button(page, 'Upgrade')).toBeVisible();
+  await expect(text(page, 'Tip 9?')).toBeInViewport();
+});
+
+test('restoring keeps the latest plan, not one whose purchase failed before it', async ({ page, world }) => {
+  const member = await world.member();
+  await signIn(page, member);
+  await page.goto('/app/plans');
+  await page.context().route('**/billing/entitlements', (route) => route.abort(), { times: 1 });
+  await button(page, 'Get Pro').click();
+  await confirm(page, 'Buy');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await confirm(page, 'Not now');
+  await button(page, 'Get Elite').click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await confirm(page, 'Buy');
+  await button(page, 'Restore purchases').click();
+  await sees(page, 'Your purchases are up to date');
+  expect(await member.me()).toMatchObject({ tier: 'elite' });
+});
+
+test('a lapsed member is told so, and can leave', async ({ page, world }) => {
+  const member = await world.member();
+  const { id } = await world.community({
+    name: 'The Very Long Early Morning Reading Club',
+    priceTier: 'monthly_1',
+  });
+  world.clock.advanceDays(-40);
+  await member.buy(`community:${id}`);
+  await member.add(await world.challenge({ communityId: id }));
+  world.clock.advanceDays(40);
+  await signIn(page, member);
+  await page.goto(`/app/communities/${id}`);
+  await expect(page).toHaveTitle('The Very Long Early Morning Reading Club');
+  await sees(page, 'Your membership has ended');
+  await inspect(page, 'community-lapsed');
+  await button(page, 'Leave').click();
+  await sees(page, 'Coming back costs $2.99 a month.');
+  await confirm(page, 'Leave');
+  await expect(button(page, 'Join')).toBeVisible();
+  await button(page, 'Back').click();
+  await sees(page, 'Join a community to add challenges');
+  await expect(button(page, 'Renew')).toBeHidden();
+});
+
+test("a leaderboard fits the widest name, never shows another period's XP, and is fresh on return", async ({
+  page,
+  world,
+}) => {
+  const [member, rival] = [
+    await world.member({ displayName: 'W'.repeat(20) }),
+    await world.member({ displayName: 'rival' }),
+  ];
+  const challenge = await world.challenge();
+  for (const person of [member, rival]) await person.take(challenge);
+  await member.log('reading', 20);
+  await signIn(page, member);
+  await page.goto(`/app/communities/${challenge.communityId}`);
+  await button(page, 'Leaderboard').click();
+  await inspect(page, 'leaderboard-long');
+
+  await page.context().route('**/leaderboard?*period=all*', () => undefined);
+  await choice(page, 'All time').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await rival.log('reading', 20);
+  await button(page, 'Back').click();
+  await sees(page, 'rival');
+});
+
+test("a live room keeps the reader's place, outlasts an access token, and is gone once cancelled", async ({
+  page,
+  browser,
+  baseURL,
+  viewport,
+  world,
+}) => {
+  const [host, member, community] = [await world.creator(), await world.member(), await world.community()];
+  await member.join(community.id);
+  const session = await host.call('POST /communities/:id/sessions', {
+    params: community,
+    body: { clientId: 's', title: 'Read along', kind: 'qa', startsAt: world.clock.now() },
+  });
+  const stage = await browser.newPage({ baseURL, viewport });
+  for (const [screen, person] of [
+    [stage, host],
+    [page, member],
+  ] as const) {
+    await signIn(screen, person);
+    await screen.goto(`/app/communities/${community.id}`);
+    await button(screen, 'Join Read along').click();
+  }
+  const say = async (screen: Page, label: string, start: string) => {
+    await field(screen, label).fill(`${start} ${'and so on '.repeat(45)}`);
+    await screen.keyboard.press('Enter');
+    await expect(field(screen, label)).toHaveValue('');
+    await expect(field(screen, label)).toBeFocused();
+  };
+
+  for (const start of ['One', 'Two', 'Three', 'Four']) await say(stage, 'Message', start);
+  await expect(text(page, /^Four/)).toBeInViewport();
+  await text(page, /^One/).scrollIntoViewIfNeeded();
+  await say(stage, 'Message', 'Five');
+  await sees(page, /^Five/);
+  await expect(text(page, /^One/)).toBeInViewport();
+
+  await choice(page, 'Questions').click();
+  for (const start of ['Who', 'What', 'When', 'Why']) await say(page, 'Your question', start);
+  await expect(text(page, /^Why/)).toBeInViewport();
+  await choice(stage, 'Questions (4)').click();
+  await expect(text(stage, /^Who/)).toBeInViewport();
+  await stage.context().setOffline(true);
+  await expect(button(stage, 'Upvote')).toBeDisabled();
+  await stage.close();
+
+  await choice(page, 'Chat').click();
+  await expect(text(page, /^Five/)).toBeInViewport();
+  const renewal = page.waitForResponse('**/auth/refresh');
+  world.clock.advance(31 * 60_000);
+  await renewal;
+  await sees(page, '1 person here');
+
+  await host.call('DELETE /sessions/:id', { params: session });
+  await sees(page, 'This session is over.');
+  await button(page, 'Back').click();
+  await sees(page, 'This week');
+  await expect(button(page, 'Join Read along')).toBeHidden();
 });
