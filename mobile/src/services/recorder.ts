@@ -10,12 +10,14 @@ import {
 } from '@fitness/domain/rules/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
 
+import { t } from '../i18n';
 import { recordingStore, type Recording, type RecordingHead } from '../stores/recordingStore';
+import { signInStore } from '../stores/signInStore';
 import { locationSource } from './device/location';
+import { announce } from './toasts';
 
-const HEAD_KEY = 'recording';
-const CHUNK_PREFIX = 'recording:';
 // Each fix rewrites only the last chunk.
 const CHUNK_POINTS = 200;
 // Keeps a 24-hour route within what Android stores under one key.
@@ -23,34 +25,73 @@ const MIN_FIX_GAP_MS = 1900;
 const LOST_AFTER_MS = 5 * MINUTE_MS;
 
 const current = (): Recording | null => recordingStore.getState().recording;
+const signedInAs = (): string | undefined => signInStore.getState().tokens?.userId;
+const headKey = (userId: string): string => `recording:${userId}`;
+
+async function chunkKeys(userId: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${headKey(userId)}:`));
+}
+
+/** The time since the app was last able to record is a pause, not exercise, once it is long. */
+function silentSince({ startedAt, pauses }: RecordingHead, points: RoutePoint[]): number | null {
+  const lastSign = Math.max(startedAt, points.at(-1)?.[2] ?? 0, pauses.at(-1)?.[1] ?? 0);
+  return Date.now() - lastSign > LOST_AFTER_MS ? lastSign : null;
+}
 
 async function save(recording: Recording): Promise<void> {
   const { points, route, weakSignal, ...head } = recording;
-  await AsyncStorage.setItem(HEAD_KEY, JSON.stringify(head));
+  await AsyncStorage.setItem(headKey(head.userId), JSON.stringify(head));
   recordingStore.setState({ recording: { ...head, points, route, weakSignal } });
 }
 
-async function restore(): Promise<void> {
-  const head = JSON.parse((await AsyncStorage.getItem(HEAD_KEY)) ?? 'null') as RecordingHead | null;
+async function restore(userId: string): Promise<void> {
+  const head = JSON.parse((await AsyncStorage.getItem(headKey(userId))) ?? 'null') as RecordingHead | null;
   if (!head) return;
-  const chunks = await AsyncStorage.multiGet(
-    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(CHUNK_PREFIX)),
-  );
+  const chunks = await AsyncStorage.multiGet(await chunkKeys(userId));
   const points = chunks
     .flatMap(([, json]) => JSON.parse(json ?? '[]') as RoutePoint[])
     .sort((a, b) => a[2] - b[2]);
-
-  // The time since the app was last able to record is a pause, not exercise.
-  const lastSign = Math.max(head.startedAt, points.at(-1)?.[2] ?? 0, head.pauses.at(-1)?.[1] ?? 0);
-  const pausedAt = head.pausedAt ?? (Date.now() - lastSign > LOST_AFTER_MS ? lastSign : null);
   await save({
     ...head,
-    pausedAt,
+    pausedAt: head.pausedAt ?? silentSince(head, points),
     points,
     route: measureRoute(head.type, points, head.pauses),
     weakSignal: false,
   });
-  await (pausedAt === null ? locationSource.start() : locationSource.stop());
+}
+
+const matchLocation = (): Promise<void> =>
+  current()?.pausedAt === null ? locationSource.start() : locationSource.stop();
+
+async function pause(): Promise<void> {
+  const recording = current();
+  if (recording) await save({ ...recording, pausedAt: recording.pausedAt ?? Date.now() });
+  await locationSource.stop();
+}
+
+/** The account that leaves keeps its recording, paused, and the one that arrives gets its own. */
+async function followAccount(): Promise<void> {
+  const userId = signedInAs();
+  const recording = current();
+  if (recording && recording.userId === userId) return;
+  try {
+    if (recording) await pause().finally(() => recordingStore.setState({ recording: null }));
+    if (userId) await restore(userId);
+  } finally {
+    await matchLocation();
+  }
+}
+
+async function loseLocation(): Promise<void> {
+  const recording = current();
+  if (recording?.pausedAt !== null) return;
+  announce('error', t('tracker.lost'));
+  await save({
+    ...recording,
+    pausedAt: silentSince(recording, recording.points) ?? Date.now(),
+    lostLocation: true,
+  });
+  await locationSource.stop();
 }
 
 let work: Promise<unknown> = Promise.resolve();
@@ -81,29 +122,43 @@ async function addFixes(fixes: Fix[]): Promise<void> {
   recordingStore.setState({ recording: { ...recording, weakSignal: !usable.at(-1) } });
   for (let chunk = firstChunk; chunk * CHUNK_POINTS < points.length; chunk++)
     await AsyncStorage.setItem(
-      CHUNK_PREFIX + chunk,
+      `${headKey(recording.userId)}:${chunk}`,
       JSON.stringify(points.slice(chunk * CHUNK_POINTS, (chunk + 1) * CHUNK_POINTS)),
     );
 }
 
 async function clear(): Promise<void> {
   await locationSource.stop();
-  await AsyncStorage.multiRemove(
-    (await AsyncStorage.getAllKeys()).filter((key) => key === HEAD_KEY || key.startsWith(CHUNK_PREFIX)),
-  );
+  const userId = current()?.userId;
+  if (userId) await AsyncStorage.multiRemove([...(await chunkKeys(userId)), headKey(userId)]);
   recordingStore.setState({ recording: null });
 }
 
-/** The one GPS recording on this device. It outlives the screen, and the app. */
+/** The signed-in account's GPS recording. It outlives the screen, the app and a sign-out. */
 export const recorder = {
-  /** Call it once, as the app loads. */
+  /** Call it once, as the app loads and before the sign-in is read. */
   open(): Promise<void> {
-    locationSource.onFixes((fixes) => inTurn(() => addFixes(fixes)));
-    return inTurn(restore);
+    locationSource.listen({
+      onFixes: (fixes) => inTurn(() => addFixes(fixes)),
+      onLost: () => void inTurn(loseLocation),
+    });
+    // Access can end while the app is away.
+    AppState.addEventListener('change', (state) => {
+      if (state === 'active') inTurn(matchLocation).catch(recorder.pause);
+    });
+    // A fix that started the app waits here, until it is known whose it is.
+    const accountKnown = new Promise<void>((resolve) =>
+      signInStore.subscribe(({ tokens }, before) => {
+        if (before.tokens === undefined) resolve();
+        else if (tokens?.userId !== before.tokens?.userId) inTurn(followAccount).catch(recorder.pause);
+      }),
+    );
+    return inTurn(() => accountKnown.then(followAccount));
   },
-  start: (userId: string | undefined, type: GpsType): Promise<void> =>
+  start: (type: GpsType): Promise<void> =>
     inTurn(async () => {
-      await clear();
+      const userId = signedInAs();
+      if (!userId || current()) return;
       const startedAt = Date.now();
       await locationSource.start();
       await save({
@@ -113,27 +168,25 @@ export const recorder = {
         startedAt,
         pauses: [],
         pausedAt: null,
+        lostLocation: false,
         points: [],
         route: { distanceM: 0, lines: [] },
         weakSignal: false,
       });
     }),
-  pause: (): Promise<void> =>
-    inTurn(async () => {
-      const recording = current();
-      if (recording) await save({ ...recording, pausedAt: recording.pausedAt ?? Date.now() });
-      await locationSource.stop();
-    }),
+  pause: (): Promise<void> => inTurn(pause),
   resume: (): Promise<void> =>
     inTurn(async () => {
       const recording = current();
       if (!recording?.pausedAt) return;
+      const resumedAt = Date.now();
+      await locationSource.start();
       await save({
         ...recording,
         pausedAt: null,
-        pauses: [...recording.pauses, [recording.pausedAt, Date.now()]],
+        lostLocation: false,
+        pauses: [...recording.pauses, [recording.pausedAt, resumedAt]],
       });
-      await locationSource.start();
     }),
   discard: (): Promise<void> => inTurn(clear),
 };

@@ -3,11 +3,13 @@ import { create } from 'zustand';
 
 export interface RecordingHead {
   clientId: string;
-  userId: string | undefined;
+  userId: string;
   type: GpsType;
   startedAt: number;
   pauses: Pause[];
   pausedAt: number | null;
+  /** It was paused because access to location ended. */
+  lostLocation: boolean;
 }
 
 /** `points` and `route` grow in place; the recording around them is replaced at each change. */

@@ -5,9 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { RouteFigures } from './RouteFigures';
 import { useFinishRecording } from '../../hooks/activities/useActivities';
 import { useNow } from '../../hooks/useNow';
+import { usePermission } from '../../hooks/usePermission';
 import { t } from '../../i18n';
 import { recorder, secondsOf } from '../../services/recorder';
 import type { Recording } from '../../stores/recordingStore';
+import { SettingsButton } from '../permissions/SettingsButton';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Dock } from '../ui/Dock';
@@ -17,13 +19,16 @@ import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-type Props = { recording: Recording; finish: ReturnType<typeof useFinishRecording> };
+type Props = { recording: Recording; finish: ReturnType<typeof useFinishRecording>; justShown: boolean };
 
-export function LiveRecording({ recording, finish }: Props): ReactElement {
+export function LiveRecording({ recording, finish, justShown }: Props): ReactElement {
   const now = useNow(1000);
   const [discarding, setDiscarding] = useState(false);
   const isPaused = recording.pausedAt !== null;
-  const toggle = useMutation({ mutationFn: isPaused ? recorder.resume : recorder.pause });
+  const location = usePermission('location');
+  const toggle = useMutation({
+    mutationFn: () => (isPaused ? location.request().then(recorder.resume) : recorder.pause()),
+  });
   const note = recording.weakSignal
     ? t('tracker.weak')
     : recording.points.length === 0 && t('tracker.waiting');
@@ -35,6 +40,12 @@ export function LiveRecording({ recording, finish }: Props): ReactElement {
             type: t(`tracker.types.${recording.type}`),
           })}
         </Text>
+        {recording.lostLocation && (
+          <>
+            <Notice icon="navigate" text={t('tracker.lostHelp')} />
+            <SettingsButton />
+          </>
+        )}
         <RouteFigures route={recording.route} seconds={secondsOf(recording, now)} />
         {note && !isPaused && <Notice accent="amber" icon="navigate" text={note} />}
         {isPaused && (
@@ -49,10 +60,16 @@ export function LiveRecording({ recording, finish }: Props): ReactElement {
             grow
             look="soft"
             label={t(isPaused ? 'tracker.resume' : 'tracker.pause')}
-            disabled={recording.pauses.length >= MAX_PAUSES}
+            disabled={justShown || recording.pauses.length >= MAX_PAUSES}
             onPress={() => toggle.mutate()}
           />
-          <Button grow label={t('tracker.finish')} busy={finish.isPending} onPress={() => finish.mutate()} />
+          <Button
+            grow
+            label={t('tracker.finish')}
+            busy={finish.isPending}
+            disabled={justShown}
+            onPress={() => finish.mutate()}
+          />
         </Row>
       </Dock>
       {discarding && (

@@ -1,6 +1,7 @@
 export const tracker = {
   title: 'Activity tracker',
   tile: 'Run, walk or ride',
+  progressTile: 'Add progress',
   types: { run: 'Run', walk: 'Walk', ride: 'Ride' },
   start: 'Start',
   pause: 'Pause',
@@ -16,6 +17,8 @@ export const tracker = {
   pace: 'min per km',
   waiting: 'Waiting for a GPS fix…',
   weak: 'The GPS signal is too vague to use. Move into the open, and check that precise location is allowed.',
+  lost: 'Recording paused: location is off or no longer allowed.',
+  lostHelp: 'Location is off or no longer allowed. Turn it on and resume, or finish with the route so far.',
   keepOpen: 'In a browser, recording goes on only while this page is in front.',
   saved: '{{type}} saved',
   discarded: 'Not saved: an activity needs at least 60 seconds and 50 metres.',
@@ -27,6 +30,8 @@ export const pushUps = {
   title: 'Push-up counter',
   count_one: '{{count}} push-up',
   count_other: '{{count}} push-ups',
+  unit_one: 'push-up',
+  unit_other: 'push-ups',
   hints: {
     stepBack: 'Step back so your whole upper body is visible',
     placePhone: 'Get into a push-up position, with the phone on the floor to your side',

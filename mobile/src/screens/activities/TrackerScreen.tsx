@@ -15,9 +15,9 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { Text } from '../../components/ui/Text';
-import { useAccount } from '../../hooks/accounts/useAccount';
 import { useFinishRecording } from '../../hooks/activities/useActivities';
 import { useRecording } from '../../hooks/activities/useRecording';
+import { useJustShifted } from '../../hooks/useJustShifted';
 import { t } from '../../i18n';
 import { recorder } from '../../services/recorder';
 
@@ -25,14 +25,15 @@ type Props = { route: { params?: { type?: GpsType } } };
 
 export function TrackerScreen({ route }: Props): ReactElement {
   const navigation = useNavigation();
-  const { userId } = useAccount();
   const [type, setType] = useState(GPS_TYPES.find((known) => known === route.params?.type) ?? 'walk');
   const recording = useRecording();
-  const start = useMutation({ mutationFn: () => recorder.start(userId, type) });
+  const start = useMutation({ mutationFn: () => recorder.start(type) });
   const finish = useFinishRecording();
   const summary = finish.data;
+  // Start, Finish and Done take each other's place.
+  const justShown = useJustShifted([{ id: recording ? 'live' : summary ? 'summary' : 'ready' }]);
 
-  if (recording) return <LiveRecording recording={recording} finish={finish} />;
+  if (recording) return <LiveRecording recording={recording} finish={finish} justShown={justShown} />;
   if (summary) {
     return (
       <>
@@ -50,7 +51,7 @@ export function TrackerScreen({ route }: Props): ReactElement {
           <RouteFigures route={summary.route} seconds={summary.durationS} />
         </Screen>
         <Dock>
-          <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+          <Button label={t('common.done')} disabled={justShown} onPress={() => navigation.goBack()} />
         </Dock>
       </>
     );

@@ -50,9 +50,16 @@ export interface HealthSource extends Permission {
   workouts(from: Instant, to: Instant): Promise<Workout[]>;
 }
 
+export interface LocationListener {
+  onFixes(fixes: Fix[]): Promise<void>;
+  /** The permission is gone, or location is switched off. */
+  onLost(): void;
+}
+
 export interface LocationSource {
   /** Call it once, as the app loads: a phone can start the app just to deliver fixes. */
-  onFixes(receive: (fixes: Fix[]) => Promise<void>): void;
+  listen(listener: LocationListener): void;
+  /** Safe to repeat. Without access to location, it tells the listener. */
   start(): Promise<void>;
   stop(): Promise<void>;
 }
