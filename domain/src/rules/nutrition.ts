@@ -6,6 +6,7 @@ export type Nutrients = Record<(typeof NUTRIENTS)[number], number>;
 
 export const MAX_FOODS_A_DAY = 100;
 export const ESTIMATES_A_DAY = 20;
+const ROUNDING_KCAL = 10;
 
 const toTenths = (value: number): number => Math.round(value * 10) / 10;
 
@@ -23,6 +24,11 @@ export function resized(food: Nutrients & { grams: number }, grams: number): Nut
   return Object.fromEntries(
     NUTRIENTS.map((name) => [name, Math.round((food[name] * grams * 100) / food.grams) / 100]),
   ) as Nutrients;
+}
+
+/** Fibre and sweeteners are carbs with few calories, and labels round, so half of what the macros hold is enough. */
+export function hasEnoughKcal({ kcal, proteinG, carbsG, fatG }: Nutrients): boolean {
+  return kcal + ROUNDING_KCAL >= (4 * proteinG + 4 * carbsG + 9 * fatG) / 2;
 }
 
 export function sumNutrients(foods: readonly Nutrients[]): Nutrients {

@@ -4,6 +4,7 @@ import type { Endpoints } from './endpoint.ts';
 import { clientId, day, id, instantInput, line } from './fields.ts';
 import { pictureUpload } from './pictures.ts';
 import { MEALS } from '../rules/kinds.ts';
+import { hasEnoughKcal, portionOf } from '../rules/nutrition.ts';
 
 export const FOOD_METHODS = ['photo', 'barcode', 'manual'] as const;
 
@@ -13,9 +14,13 @@ const upTo = (max: number): z.ZodNumber =>
     .min(0)
     .max(max, `Enter at most ${max.toLocaleString('en')}`);
 
+export const MIN_GRAMS = 1;
+export const MAX_GRAMS = 3000;
+const GRAMS_RANGE = 'Enter from 1 to 3,000 grams';
+
 export const foodValues = z.object({
   name: line(1, 100),
-  grams: z.number().min(1, 'Enter from 1 to 3,000 grams').max(3000, 'Enter from 1 to 3,000 grams'),
+  grams: z.number().min(MIN_GRAMS, GRAMS_RANGE).max(MAX_GRAMS, GRAMS_RANGE),
   kcal: upTo(30_000),
   proteinG: upTo(3000),
   carbsG: upTo(3000),
@@ -55,15 +60,17 @@ export const productValues = z.object({
   fatPer100g: upTo(100),
 });
 
+export const TOO_FEW_KCAL =
+  'Too few calories for these macros. Check them, and leave sweeteners out of the carbs.';
+
 // Labels round each figure, so a true one can add up to a little over 100.
 export const MAX_MACRO_GRAMS = 110;
-export const productInput = productValues.refine(
-  (values) => values.proteinPer100g + values.carbsPer100g + values.fatPer100g <= MAX_MACRO_GRAMS,
-  {
+export const productInput = productValues
+  .refine((values) => values.proteinPer100g + values.carbsPer100g + values.fatPer100g <= MAX_MACRO_GRAMS, {
     path: ['fatPer100g'],
     error: 'Protein, carbs and fat add up to more than 100 g',
-  },
-);
+  })
+  .refine((values) => hasEnoughKcal(portionOf(values, 100)), { path: ['kcalPer100g'], error: TOO_FEW_KCAL });
 
 const product = productValues.extend({ code: z.string(), addedBy: id });
 export type Product = z.infer<typeof product>;

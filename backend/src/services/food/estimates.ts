@@ -1,6 +1,6 @@
-import { ESTIMATES_A_DAY } from '@fitness/domain/rules/nutrition';
+import { ESTIMATES_A_DAY, resized } from '@fitness/domain/rules/nutrition';
 import type { Answer } from '@fitness/domain/schemas/api';
-import { foodValues, type FoodValues } from '@fitness/domain/schemas/food';
+import { foodValues, MAX_GRAMS, MIN_GRAMS, type FoodValues } from '@fitness/domain/schemas/food';
 import { z } from 'zod';
 
 import { cleanImage } from '../../core/images.ts';
@@ -12,7 +12,23 @@ const PHOTO_SIDE = 768;
 const INSTRUCTION = `List the foods in this photo, estimating each portion. Answer with JSON alone, in this form:
 {"items":[{"name":"…","grams":0,"kcal":0,"proteinG":0,"carbsG":0,"fatG":0}]}. With no food in it, answer {"items":[]}.`;
 
-const estimate = z.object({ items: z.array(foodValues).max(30) });
+/** A weight that the log doesn't take, such as a pinch of salt, becomes the nearest that it does. */
+const item = foodValues
+  .extend({ grams: z.number().positive() })
+  .transform((food) => {
+    const grams = Math.min(Math.max(food.grams, MIN_GRAMS), MAX_GRAMS);
+    return { ...food, ...resized(food, grams), grams };
+  })
+  .pipe(foodValues);
+
+/** An unusable item is left out, unless that leaves none. */
+const estimate = z.object({
+  items: z
+    .array(item.nullable().catch(null))
+    .max(30)
+    .refine((items) => items.length === 0 || items.some(Boolean))
+    .transform((items) => items.filter((food) => food !== null)),
+});
 
 function readEstimate(reply: string): FoodValues[] {
   try {
