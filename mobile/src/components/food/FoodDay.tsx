@@ -1,19 +1,16 @@
 import { MEALS } from '@fitness/domain/rules/kinds';
-import { NUTRIENTS, sumNutrients } from '@fitness/domain/rules/nutrition';
+import { sumNutrients } from '@fitness/domain/rules/nutrition';
 import type { FoodLine } from '@fitness/domain/schemas/food';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { FoodRow } from './FoodRow';
+import { NutrientFigures } from './NutrientFigures';
 import { t } from '../../i18n';
-import { space } from '../../theme/tokens';
 import { Blank } from '../ui/Blank';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Fact } from '../ui/Fact';
-import { Figures } from '../ui/Figures';
 import { Headline } from '../ui/Headline';
-import { Tappable } from '../ui/Tappable';
 
 type Props = { foods: FoodLine[] };
 
@@ -26,7 +23,6 @@ const MEAL_LOOKS = {
 
 export function FoodDay({ foods }: Props): ReactElement {
   const navigation = useNavigation();
-  const totals = sumNutrients(foods);
   const addButton = <Button label={t('food.title')} onPress={() => navigation.navigate('Food')} />;
   if (foods.length === 0) {
     return (
@@ -37,31 +33,19 @@ export function FoodDay({ foods }: Props): ReactElement {
   }
   return (
     <>
-      <Figures
-        figures={NUTRIENTS.map((name) => [
-          name === 'kcal'
-            ? Math.round(totals.kcal).toLocaleString()
-            : t('food.grams', { count: Math.round(totals[name]) }),
-          t(`food.totals.${name}`),
-        ])}
-      />
+      <NutrientFigures of={sumNutrients(foods)} />
       {MEALS.map((meal) => {
         const served = foods.filter((food) => food.meal === meal);
         return (
           served.length > 0 && (
-            <Card key={meal} style={styles.meal}>
+            <Card key={meal}>
               <Headline
                 {...MEAL_LOOKS[meal]}
                 title={t(`food.meals.${meal}`)}
                 note={t('food.kcal', { count: Math.round(sumNutrients(served).kcal) })}
               />
-              {served.map(({ clientId, name, grams, kcal }) => (
-                <Tappable key={clientId} onPress={() => navigation.navigate('Food', { clientId })}>
-                  <Fact
-                    label={name}
-                    value={`${t('food.grams', { count: grams })} · ${t('food.kcal', { count: Math.round(kcal) })}`}
-                  />
-                </Tappable>
+              {served.map((food) => (
+                <FoodRow key={food.clientId} food={food} />
               ))}
             </Card>
           )
@@ -71,5 +55,3 @@ export function FoodDay({ foods }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ meal: { gap: 0, paddingBottom: space.sm } });

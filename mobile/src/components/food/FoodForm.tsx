@@ -1,16 +1,16 @@
 import type { FoodValues } from '@fitness/domain/schemas/food';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ValuesForm } from './ValuesForm';
+import { ValuesForm, type SavingProps } from './ValuesForm';
 import { FOOD_FORM } from '../../hooks/food/foodForms';
+import { useRescaling } from '../../hooks/food/useRescaling';
+import { useValuesForm } from '../../hooks/food/useValuesForm';
 
-type Props = Pick<ComponentProps<typeof ValuesForm<FoodValues>>, 'onSave' | 'onSaved'> & {
-  food?: FoodValues;
-};
+type Props = SavingProps<FoodValues> & { food?: FoodValues };
 
-export function FoodForm({ food, ...handlers }: Props): ReactElement {
-  const { name = '', grams = '', kcal = '', proteinG = '', carbsG = '', fatG = '' } = food ?? {};
-  return (
-    <ValuesForm schema={FOOD_FORM} start={{ name, grams, kcal, proteinG, carbsG, fatG }} {...handlers} />
-  );
+export function FoodForm({ food, ...saving }: Props): ReactElement {
+  const { name, grams, kcal, proteinG, carbsG, fatG } = food ?? {};
+  const form = useValuesForm(FOOD_FORM, { name, grams, kcal, proteinG, carbsG, fatG });
+  useRescaling(form, food);
+  return <ValuesForm form={form} {...saving} />;
 }

@@ -1,9 +1,11 @@
+import { MAX_PICTURE_BYTES } from '@fitness/domain/schemas/fields';
 import { useState, type ReactElement } from 'react';
 
-import type { EntryProps } from './BarcodeEntry';
+import type { EntryProps } from './entryProps';
 import { FoodForm } from './FoodForm';
 import { useServiceInfo } from '../../hooks/accounts/useProfile';
 import { useEstimate, useFoodActions } from '../../hooks/food/useFood';
+import { useJustShifted } from '../../hooks/useJustShifted';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { t } from '../../i18n';
 import { ModelNotice } from '../coach/ModelNotice';
@@ -11,13 +13,18 @@ import { Button } from '../ui/Button';
 import { Failure } from '../ui/Failure';
 import { Notice } from '../ui/Notice';
 
-export function PhotoEntry({ meal, onDone }: EntryProps): ReactElement {
+export function PhotoEntry({ meal, onDraft, onDone }: EntryProps): ReactElement {
   const { add } = useFoodActions();
   const estimate = useEstimate();
-  const photo = usePictureUpload((body) => estimate.mutateAsync({ body }));
+  const photo = usePictureUpload((body) => {
+    if (body.length > MAX_PICTURE_BYTES)
+      throw new Error(t('food.photoTooLarge', { limit: MAX_PICTURE_BYTES / 2 ** 20 }));
+    return estimate.mutateAsync({ body });
+  });
   const [step, setStep] = useState(0);
   const lacksModel = useServiceInfo().data?.hasModel === false;
   const items = lacksModel ? [] : estimate.data?.items;
+  const justMoved = useJustShifted(items?.map((_, index) => ({ id: String(index) })).slice(step));
 
   if (!items) {
     return (
@@ -54,10 +61,13 @@ export function PhotoEntry({ meal, onDone }: EntryProps): ReactElement {
       <FoodForm
         key={step}
         food={food}
+        unconfirmed={Boolean(food)}
+        disabled={justMoved}
+        onDraft={onDraft}
         onSave={(values) => add({ ...values, meal, method: food ? 'photo' : 'manual', productCode: null })}
         onSaved={next}
       />
-      {food && <Button look="plain" label={t('food.skip')} onPress={next} />}
+      {food && <Button look="plain" label={t('food.skip')} disabled={justMoved} onPress={next} />}
     </>
   );
 }

@@ -1,48 +1,47 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { useForm, type FieldValues } from 'react-hook-form';
-import { z } from 'zod';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
 
+import type { FieldName, ValuesFormState } from '../../hooks/food/useValuesForm';
 import { t } from '../../i18n';
-import { food } from '../../i18n/en/food';
 import { BoundField } from '../ui/BoundField';
 import { Button } from '../ui/Button';
-import { DiscardGuard } from '../ui/DiscardGuard';
 
-type Name = keyof typeof food.fields;
-
-type Props<Values> = PropsWithChildren<{
-  schema: z.ZodType<Values, FieldValues>;
-  /** The fields, in order, each with its starting value. */
-  start: Partial<Record<Name, string | number>>;
-  action?: string;
+export type SavingProps<Values> = PropsWithChildren<{
+  /** The starting values are themselves not saved yet. */
+  unconfirmed?: boolean;
+  disabled?: boolean;
+  /** Told whether leaving would lose anything. */
+  onDraft: (unsaved: boolean) => void;
   /** Resolves to whether the values were stored. */
   onSave: (values: Values) => Promise<boolean>;
   onSaved: () => void;
 }>;
 
+type Props<Values> = SavingProps<Values> & { form: ValuesFormState<Values>; action?: string };
+
 export function ValuesForm<Values extends FieldValues>({
-  schema,
-  start,
+  form: { control, handleSubmit },
   action = t('common.save'),
+  unconfirmed = false,
+  disabled,
+  onDraft,
   onSave,
   onSaved,
   children,
 }: Props<Values>): ReactElement {
-  const defaultValues = Object.fromEntries(
-    Object.entries(start).map(([name, value]) => [
-      name,
-      typeof value === 'number' ? String(Math.round(value * 100) / 100) : value,
-    ]),
-  );
-  const { control, handleSubmit, formState } = useForm<FieldValues, unknown, Values>({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
+  const { defaultValues = {}, isDirty, isSubmitting } = useFormState({ control });
+  const unsaved = isDirty || unconfirmed;
+  const report = useEffectEvent(onDraft);
+  useEffect(() => {
+    if (!unsaved) return;
+    report(true);
+    return () => report(false);
+  }, [unsaved]);
+
   const submit = handleSubmit(async (values) => (await onSave(values)) && onSaved());
   return (
     <>
-      {(Object.keys(start) as Name[]).map((name) => (
+      {(Object.keys(defaultValues) as FieldName[]).map((name) => (
         <BoundField
           key={name}
           control={control}
@@ -52,8 +51,7 @@ export function ValuesForm<Values extends FieldValues>({
         />
       ))}
       {children}
-      <Button label={action} busy={formState.isSubmitting} onPress={() => submit()} />
-      <DiscardGuard unsaved={formState.isDirty && !formState.isSubmitting && !formState.isSubmitSuccessful} />
+      <Button label={action} busy={isSubmitting} disabled={disabled} onPress={() => submit()} />
     </>
   );
 }

@@ -1,9 +1,11 @@
+import { hasEnoughKcal } from '@fitness/domain/rules/nutrition';
 import {
   foodValues,
   MAX_KCAL_PER_100G,
   MAX_MACRO_GRAMS,
   productInput,
   productValues,
+  TOO_FEW_KCAL,
 } from '@fitness/domain/schemas/food';
 import { z } from 'zod';
 
@@ -25,11 +27,13 @@ const foodFields = z.object({
 });
 
 // Catches a slip such as 10 g for 100 g.
-export const FOOD_FORM = foodFields.refine(
-  ({ grams, kcal, proteinG, carbsG, fatG }) =>
-    100 * kcal <= MAX_KCAL_PER_100G * grams && 100 * (proteinG + carbsG + fatG) <= MAX_MACRO_GRAMS * grams,
-  { path: ['grams'], error: t('food.tooLight') },
-);
+export const FOOD_FORM = foodFields
+  .refine(
+    ({ grams, kcal, proteinG, carbsG, fatG }) =>
+      100 * kcal <= MAX_KCAL_PER_100G * grams && 100 * (proteinG + carbsG + fatG) <= MAX_MACRO_GRAMS * grams,
+    { path: ['grams'], error: t('food.tooLight') },
+  )
+  .refine(hasEnoughKcal, { path: ['kcal'], error: TOO_FEW_KCAL });
 
 export const PORTION_FORM = foodFields.pick({ grams: true });
 

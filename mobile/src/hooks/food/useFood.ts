@@ -4,6 +4,7 @@ import type { FoodLine, FoodValues } from '@fitness/domain/schemas/food';
 import { randomUUID } from 'expo-crypto';
 
 import { t } from '../../i18n';
+import { announce } from '../../services/toasts';
 import { useProfile } from '../accounts/useProfile';
 import { useQueueWrite } from '../progress/useOutbox';
 import { useAction, type Action } from '../useApi';
@@ -21,15 +22,17 @@ export function useFoodActions(): FoodActions {
   const queue = useQueueWrite();
   const zone = useProfile().data?.timezone ?? 'UTC';
   return {
-    add(food) {
+    async add(food) {
       const [clientId, occurredAt] = [randomUUID(), new Date().toISOString()];
       const entry = { ...food, clientId, date: dayOf(occurredAt, zone) };
-      return queue({
+      const stored = await queue({
         route: 'POST /food',
         sent: { body: { ...food, clientId, occurredAt } },
         label: food.name,
         change: { type: 'food', entry },
       });
+      if (stored) announce('success', t('food.logged', { name: food.name }));
+      return stored;
     },
     edit: (entry, food) =>
       queue({
