@@ -4,7 +4,7 @@ import type { Joint } from './pushUps.ts';
 export const MODEL_SIDE = 256;
 export const PICTURE_PIXELS = 320;
 
-/** Runs MediaPipe's `pose_landmark_lite` on RGB from 0 to 1, and returns its first two outputs. */
+/** Runs MediaPipe's `pose_landmark_full` on RGB from 0 to 1, and returns its first two outputs. */
 export type PoseModel = (
   input: Float32Array<ArrayBuffer>,
 ) => Promise<[landmarks: ArrayLike<number>, presence: ArrayLike<number>]>;

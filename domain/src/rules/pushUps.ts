@@ -7,15 +7,27 @@ export interface PoseFrame {
   points: readonly Joint[] | null;
 }
 
+export const PUSH_UP_HINTS = ['placePhone', 'stepBack'] as const;
+
 export interface PushUpCount {
   reps: number;
   isDown: boolean;
   /** When a push-up posture was last seen. */
   seenAt: number;
-  hint: 'stepBack' | 'placePhone' | null;
+  inPosition: boolean;
+  /** When the arms were last out of sight. */
+  hiddenAt: number;
+  hints: Record<(typeof PUSH_UP_HINTS)[number], boolean>;
 }
 
-export const NO_PUSH_UPS: PushUpCount = { reps: 0, isDown: false, seenAt: -Infinity, hint: null };
+export const NO_PUSH_UPS: PushUpCount = {
+  reps: 0,
+  isDown: false,
+  seenAt: -Infinity,
+  inPosition: false,
+  hiddenAt: -Infinity,
+  hints: { placePhone: false, stepBack: false },
+};
 
 const BENT_DEGREES = 90;
 const STRAIGHT_DEGREES = 160;
@@ -23,6 +35,8 @@ const MIN_VISIBILITY = 0.5;
 // Seen at an angle from the front, a plank leans less than it does from the side.
 const MIN_LEAN_DEGREES = 40;
 const FORGET_AFTER_MS = 1500;
+const HINT_AFTER_MS = 500;
+const HINT_READING_MS = 3000;
 
 type Side = Record<'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee', Joint>;
 
@@ -48,24 +62,33 @@ function isPlank({ shoulder, wrist, hip, knee }: Side): boolean {
   return degrees(Math.atan2(across, down)) >= MIN_LEAN_DEGREES && wrist[1] > shoulder[1] && handsOnFloor;
 }
 
+/** Hints hold still: a stray frame raises none, and where to put the phone stays until a plank is seen. */
+function outOfPosition(count: PushUpCount, t: number, seesArms: boolean): PushUpCount {
+  if (t - count.seenAt < HINT_AFTER_MS) return { ...count, inPosition: false };
+  const hiddenAt = seesArms ? count.hiddenAt : t;
+  const hints = { placePhone: seesArms || count.hints.placePhone, stepBack: t - hiddenAt < HINT_READING_MS };
+  return { ...count, inPosition: false, hiddenAt, hints };
+}
+
 /** A rep counts when the elbows go below 90° and then back above 160°. */
 export function countFrame(count: PushUpCount, { t, points }: PoseFrame): PushUpCount {
   const [left, right] = [sideOf(points ?? [], 0), sideOf(points ?? [], 1)];
   const side = clarityOf(left) >= clarityOf(right) ? left : right;
-  if (clarityOf(side) < MIN_VISIBILITY) return { ...count, hint: 'stepBack' };
-  if (!isPlank(side)) return { ...count, hint: 'placePhone' };
+  const seesArms = clarityOf(side) >= MIN_VISIBILITY;
+  if (!seesArms || !isPlank(side)) return outOfPosition(count, t, seesArms);
 
   // The arms bend together, so each is a reading of one angle, worth as much as it is clear.
   const angle =
     (elbowAngle(left) * clarityOf(left) + elbowAngle(right) * clarityOf(right)) /
     (clarityOf(left) + clarityOf(right));
-  const wasDown = count.isDown && (count.hint === null || t - count.seenAt <= FORGET_AFTER_MS);
+  const wasDown = count.isDown && (count.inPosition || t - count.seenAt <= FORGET_AFTER_MS);
   const rose = wasDown && angle > STRAIGHT_DEGREES;
   return {
+    ...NO_PUSH_UPS,
     reps: count.reps + Number(rose),
     isDown: angle < BENT_DEGREES || (wasDown && !rose),
     seenAt: t,
-    hint: null,
+    inPosition: true,
   };
 }
 

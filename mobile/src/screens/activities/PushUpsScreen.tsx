@@ -1,5 +1,12 @@
-import { countFrame, NO_PUSH_UPS, type PoseFrame, type PushUpCount } from '@fitness/domain/rules/pushUps';
+import {
+  countFrame,
+  NO_PUSH_UPS,
+  PUSH_UP_HINTS,
+  type PoseFrame,
+  type PushUpCount,
+} from '@fitness/domain/rules/pushUps';
 import { useNavigation } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +34,12 @@ export function PushUpsScreen(): ReactElement {
     (frame: PoseFrame) => setSeen(({ count }) => ({ frame, count: countFrame(count, frame) })),
     [],
   );
-  const { reps, hint } = seen.count;
+  // A browser can refuse the lock, and then has none to release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { reps, hints } = seen.count;
+  const notes = seen.frame
+    ? PUSH_UP_HINTS.filter((hint) => hints[hint]).map((hint) => t(`pushUps.hints.${hint}`))
+    : [t('pushUps.starting')];
 
   async function finish(): Promise<void> {
     setFinished(true);
@@ -44,7 +56,10 @@ export function PushUpsScreen(): ReactElement {
           <PoseOverlay points={seen.frame?.points ?? null} />
         </View>
         <Text variant="display" centred aria-live="polite">
-          {t('pushUps.count', { count: reps })}
+          <Text variant="figure" style={styles.count}>
+            {reps}
+          </Text>{' '}
+          {t('pushUps.unit', { count: reps })}
         </Text>
         {error ? (
           <>
@@ -52,13 +67,7 @@ export function PushUpsScreen(): ReactElement {
             <Button look="soft" label={t('common.retry')} onPress={() => setError(undefined)} />
           </>
         ) : (
-          (hint || !seen.frame) && (
-            <Notice
-              accent="amber"
-              icon="body"
-              text={t(hint ? `pushUps.hints.${hint}` : 'pushUps.starting')}
-            />
-          )
+          notes.map((note) => <Notice key={note} accent="amber" icon="body" text={note} />)
         )}
         <Text variant="note">{t('pushUps.help')}</Text>
       </Screen>
@@ -72,4 +81,6 @@ export function PushUpsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   view: { aspectRatio: 1, borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.text },
+  // Read from the floor, two metres away.
+  count: { fontSize: 128 },
 });
