@@ -20,6 +20,8 @@ const config: ExpoConfig = {
       'android.permission.health.READ_STEPS',
       'android.permission.health.READ_EXERCISE',
       'android.permission.ACTIVITY_RECOGNITION',
+      // expo-task-manager delivers fixes through persisted jobs, which Android refuses without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND },
   },
@@ -27,7 +29,8 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-font',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // vision-camera's resizer needs 28.
+    ['expo-build-properties', { android: { minSdkVersion: 28 } }],
     ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
