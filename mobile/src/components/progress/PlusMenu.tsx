@@ -16,7 +16,14 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
 type Props = { items: TodayItem[] };
-type Tile = { key: string; icon: IconName; accent: Accent; label: string; act(): void };
+type Tile = {
+  key: string;
+  icon: IconName;
+  accent: Accent;
+  label: string;
+  note?: string;
+  act(): void;
+};
 
 const LOG_TILES = 2;
 
@@ -45,7 +52,8 @@ export function PlusMenu({ items }: Props): ReactElement {
       .map(({ challenge: { id, kind, title } }) => ({
         key: id,
         ...kindLooks[kind],
-        label: t('today.logTile', { title }),
+        label: t('tracker.progressTile'),
+        note: title,
         act: () => navigation.navigate('Challenge', { id }),
       })),
   ];
@@ -74,7 +82,7 @@ export function PlusMenu({ items }: Props): ReactElement {
             onPress={() => setOpen(false)}
           />
           <Row wrap style={styles.tiles}>
-            {tiles.map(({ key, icon, accent, label, act }) => (
+            {tiles.map(({ key, icon, accent, label, note, act }) => (
               <Tappable
                 key={key}
                 style={[styles.tile, { backgroundColor: accents[accent].text }]}
@@ -87,6 +95,11 @@ export function PlusMenu({ items }: Props): ReactElement {
                 <Text variant="label" centred numberOfLines={2} color={colors.onColor}>
                   {label}
                 </Text>
+                {note && (
+                  <Text variant="note" centred numberOfLines={2} color={colors.onColor}>
+                    {note}
+                  </Text>
+                )}
               </Tappable>
             ))}
           </Row>
