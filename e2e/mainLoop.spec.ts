@@ -103,7 +103,7 @@ test('steps typed with a thousands mark are read and shown as thousands', async 
   await member.take(await world.challenge({ title: 'Long walk', kind: 'steps', goal: 12_000 }));
   await signIn(page, member);
   await button(page, 'Add or log').click();
-  await button(page, 'Log Long walk').click();
+  await button(page, 'Add progress Long walk').click();
   await page.getByLabel('Add steps').fill('10,000');
   await button(page, 'Log').click();
   await expect(text(page, '10,000 / 12,000 steps')).toBeVisible();

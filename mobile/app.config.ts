@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Fitness Challenge Community',
   slug: 'fitness-challenge-community',
   scheme: 'fitnesscommunity',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',

@@ -7,7 +7,7 @@ import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
 
 const CAMERA_FILES = {
-  'pose/model.tflite': '@mediapipe/pose/pose_landmark_lite.tflite',
+  'pose/model.tflite': '@mediapipe/pose/pose_landmark_full.tflite',
   'scanner/zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
   ...Object.fromEntries(
     ['internal.js', 'internal.wasm', 'compat_internal.js', 'compat_internal.wasm'].map((name) => [

@@ -116,7 +116,18 @@ test('deletion leaves no email, name or picture, settles requests and anonymises
   await member.log('reading', 20);
   await member.buy('pro');
   await member.call('POST /coach', { body: { message: 'I am Zebedee' } });
-  await member.call('PUT /me/avatar', { body: picture });
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+  const face = await sharp({ create: { width: 400, height: 400, channels: 3, background: 'red', noise } })
+    .png()
+    .toBuffer();
+  const { avatarUrl } = await member.call('PUT /me/avatar', { body: face });
+  const avatar = (await world.app.inject(avatarUrl!)).rawPayload;
+  // One of two neighbouring pieces lies within a page.
+  const holdsAvatar = () =>
+    [20_000, 20_016].some((at) =>
+      world.runtime.read(({ db }) => db.$client.serialize()).includes(avatar.subarray(at, at + 16)),
+    );
+  expect(holdsAvatar()).toBe(true);
   const own = await member.call('POST /communities', {
     body: { clientId: 'c', name: "Zebedee's club", description: member.email, priceTier: 'free' },
   });
@@ -144,5 +155,5 @@ test('deletion leaves no email, name or picture, settles requests and anonymises
     return Object.fromEntries(tables.map((table) => [table, sqlite.prepare(`select * from ${table}`).all()]));
   });
   expect(JSON.stringify(rows)).not.toMatch(new RegExp(`zebedee|${member.email}`, 'i'));
-  expect(rows.pictures).toEqual([]);
+  expect([rows.pictures, holdsAvatar()]).toEqual([[], false]);
 });

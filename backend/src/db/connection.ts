@@ -25,7 +25,8 @@ export function openDatabase(path: string, vault: Vault, lockWaitMs: number = LO
   // Fewer, larger checkpoints write a busy page to the database once instead of many times.
   sqlite.pragma('wal_autocheckpoint = 4000');
   sqlite.pragma('journal_size_limit = 64000000');
-  sqlite.pragma('secure_delete = FAST');
+  // FAST would leave a deleted account's pictures and long texts in free pages.
+  sqlite.pragma('secure_delete = ON');
   // SQLite's own lower() knows only ASCII.
   sqlite.function('comparison_key', { deterministic: true }, comparisonKey);
   sqlite.function(

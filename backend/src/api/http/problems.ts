@@ -4,6 +4,9 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { Problem } from '../../core/errors.ts';
 
+const sizeInWords = (bytes: number): string =>
+  bytes < 1e6 ? `${Math.floor(bytes / 1e3)} kB` : `${Math.floor(bytes / 1e6)} MB`;
+
 function toProblem(error: FastifyError | Problem, request: FastifyRequest): Problem {
   if (error instanceof Problem) return error;
   const status = error.statusCode ?? 500;
@@ -13,7 +16,7 @@ function toProblem(error: FastifyError | Problem, request: FastifyRequest): Prob
   const field = error.code?.startsWith('FST_ERR_CTP') ? 'body' : 'url';
   const message =
     status === 413
-      ? `The body is over the limit of ${request.routeOptions.bodyLimit.toLocaleString('en')} bytes.`
+      ? `The body is over the limit of ${sizeInWords(request.routeOptions.bodyLimit)}.`
       : error.message;
   return new Problem(status, status === 413 ? 'too_large' : 'invalid_input', message, {
     errors: [{ field, message }],

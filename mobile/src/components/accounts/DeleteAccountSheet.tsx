@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { besideField } from '../../hooks/accounts/besideField';
 import { useDeleteAccount } from '../../hooks/accounts/useSignIn';
+import { besideField } from '../../hooks/besideField';
 import { useHasUnusedCodes } from '../../hooks/rewards/useRewards';
 import { t } from '../../i18n';
 import { BoundField } from '../ui/BoundField';

@@ -6,8 +6,8 @@ import { useController, useForm } from 'react-hook-form';
 
 import { Avatar } from './Avatar';
 import { InterestChips } from './InterestChips';
-import { besideField } from '../../hooks/accounts/besideField';
 import { useAvatarUpload, useEditProfile } from '../../hooks/accounts/useProfile';
+import { besideField } from '../../hooks/besideField';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { t } from '../../i18n';
 import { BoundField } from '../ui/BoundField';

@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { besideField } from '../../hooks/accounts/besideField';
+import { besideField } from '../../hooks/besideField';
 import { challengeFormValues, resolveChallenge } from '../../hooks/creator/challengeForm';
 import { useCreatorChange } from '../../hooks/creator/useCreator';
 import { t } from '../../i18n';

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { besideField } from '../../hooks/accounts/besideField';
+import { besideField } from '../../hooks/besideField';
 import { useSchedule } from '../../hooks/live/useLive';
 import { t } from '../../i18n';
 import { BoundChoices } from '../ui/BoundChoices';

@@ -21,21 +21,19 @@ const POP = {
 export function LevelUpSheet({ from, to, onClose }: Props): ReactElement {
   const still = useReducedMotion();
   const badge = badgeLevelsBetween(from, to).at(-1);
+  const close = (): void => {
+    onClose();
+    askForReview();
+  };
 
   return (
-    <Sheet title={t('today.levelUp', { level: to })} onClose={onClose}>
+    <Sheet title={t('today.levelUp', { level: to })} onClose={close}>
       <Animated.View style={{ alignItems: 'center', animationName: POP, animationDuration: still ? 0 : 500 }}>
         <IconDisc icon={badge ? 'ribbon' : 'trophy'} accent="amber" size={120} />
       </Animated.View>
       <Text centred>{badge ? t('today.badge', { level: badge }) : t('today.levelUpHelp')}</Text>
       <UnlockedRewards from={from} to={to} />
-      <Button
-        label={t('today.keepGoing')}
-        onPress={() => {
-          onClose();
-          askForReview();
-        }}
-      />
+      <Button label={t('today.keepGoing')} onPress={close} />
     </Sheet>
   );
 }

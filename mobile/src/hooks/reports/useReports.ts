@@ -14,7 +14,8 @@ export const useScreenshot = (id: string): UseQueryResult<{ uri: string }> =>
 
 /** Leaves out the device's own name, which often holds its owner's. */
 export function describeDevice(): string {
-  const system = Platform.OS === 'web' ? navigator.userAgent : `${Platform.OS} ${Platform.Version}`;
+  const model = Platform.OS === 'android' ? ` on ${Platform.constants.Model}` : '';
+  const system = Platform.OS === 'web' ? navigator.userAgent : `${Platform.OS} ${Platform.Version}${model}`;
   return `${system} · ${Constants.expoConfig?.slug} ${Constants.expoConfig?.version}`.slice(0, 500);
 }
 

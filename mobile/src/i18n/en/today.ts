@@ -18,7 +18,6 @@ export const today = {
   browse: 'Browse communities',
   plus: 'Add or log',
   addChallenge: 'Add a challenge',
-  logTile: 'Log {{title}}',
   levelUp: 'Level {{level}}!',
   levelUpHelp: 'Every challenge you finish takes you further.',
   badge: 'You earned the level {{level}} badge.',

@@ -7,8 +7,8 @@ import { useForm } from 'react-hook-form';
 import { BoundField } from '../../components/ui/BoundField';
 import { SaveDock } from '../../components/ui/SaveDock';
 import { Screen } from '../../components/ui/Screen';
-import { besideField } from '../../hooks/accounts/besideField';
 import { useChangePassword } from '../../hooks/accounts/useSignIn';
+import { besideField } from '../../hooks/besideField';
 import { t } from '../../i18n';
 import { announce } from '../../services/toasts';
 

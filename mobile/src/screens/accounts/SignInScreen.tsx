@@ -10,8 +10,8 @@ import { Button } from '../../components/ui/Button';
 import { Failure } from '../../components/ui/Failure';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { besideField } from '../../hooks/accounts/besideField';
 import { useSignIn, type EntryMode } from '../../hooks/accounts/useSignIn';
+import { besideField } from '../../hooks/besideField';
 import { t } from '../../i18n';
 import { colors } from '../../theme/tokens';
 

@@ -20,6 +20,7 @@ import { useOwnChallenges } from '../../hooks/creator/useCreator';
 import { useToday } from '../../hooks/progress/useToday';
 import { useRefreshOnFocus } from '../../hooks/useRefreshOnFocus';
 import { t } from '../../i18n';
+import { dailyGoalOf } from '../../i18n/amounts';
 import { kindLooks } from '../../theme/kinds';
 
 type Props = { route: { params: { id: string } } };
@@ -45,7 +46,7 @@ export function StudioScreen({
       <Headline
         {...kindLooks[challenge.kind]}
         title={challenge.title}
-        note={`${t('challenges.daily', { goal: challenge.goal, counted: challenge.unit })} · ${t('choosing.takingPart', { count: challenge.participantCount })}`}
+        note={`${dailyGoalOf(challenge)} · ${t('choosing.takingPart', { count: challenge.participantCount })}`}
       >
         <PhasePill challenge={challenge} date={today.date} />
       </Headline>

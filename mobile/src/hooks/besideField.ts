@@ -1,4 +1,4 @@
-import { isRefusal } from '../../services/failure';
+import { isRefusal } from '../services/failure';
 
 /** An `onError` that moves the server's refusal of one of `names` from the form's foot to that field. */
 export function besideField<const Name extends string>(
