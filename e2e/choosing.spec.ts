@@ -4,6 +4,7 @@ import {
   expect,
   field,
   goOffline,
+  isStored,
   openTab,
   sees,
   signIn,
@@ -204,7 +205,7 @@ test("offline, one's communities' challenges are searched, added and reordered, 
   await member.take(await world.challenge());
   await world.challenge({ title: 'Quiet time', kind: 'meditation' });
   await signIn(page, member);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Quiet time'));
+  await isStored(page, 'Quiet time');
   await goOffline(page);
   await page.goto('/app/add');
   await field(page, 'Search challenges').fill('qui');
@@ -226,7 +227,7 @@ test('a double tap adds once and removes once, and a failing server leaves the s
   for (const title of ['First', 'Second', 'Third']) await member.take(await world.challenge({ title }));
   await world.challenge({ title: 'Quiet time', kind: 'meditation' });
   await signIn(page, member);
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Quiet time'));
+  await isStored(page, 'Quiet time');
   await page.context().route(/\/challenges\?.*sort=/, (route) => route.fulfill({ status: 500 }));
 
   await button(page, 'Manage').click();

@@ -2,6 +2,7 @@ import {
   button,
   expect,
   goOffline,
+  isStored,
   logPages,
   openTab,
   sees,
@@ -88,7 +89,7 @@ test('failing lists say so, and no trace of a failure outlasts a restart', async
   await world.reward();
   await signIn(page, await world.member());
   await page.goto('/app/rewards');
-  await sees(page, 'Coffee card');
+  await isStored(page, 'Coffee card');
   await page.route(/\/(rewards|challenges(\/suggested)?)(\?|$)/, (route) =>
     route.request().isNavigationRequest() ? route.fallback() : route.fulfill({ status: 500 }),
   );

@@ -53,6 +53,9 @@ export async function goOffline(page: Page) {
   await page.context().setOffline(true);
 }
 
+export const isStored = (page: Page, words: string) =>
+  page.waitForFunction((wanted) => JSON.stringify(localStorage).includes(wanted), words);
+
 export const choice = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).last();
 export const tick = (page: Page, name: string | RegExp) =>

@@ -28,6 +28,14 @@ async function accessFaults(selector: string) {
   ];
 }
 
+/** A browser draws a string that is outside any `Text`, even a space. A phone reports an error. */
+function bareText() {
+  return [...document.querySelectorAll('div, button')]
+    .filter((element) => !element.closest('[dir=auto]'))
+    .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text && node.data !== ''))
+    .map((node) => `outside Text: "${node.textContent}"`);
+}
+
 /** A phone's text-size setting has no twin in a browser, so this gives every text size in use a larger one. */
 function largeTextRules(scale: number) {
   const rules = [...document.styleSheets]
@@ -88,6 +96,7 @@ export async function inspect(page: Page, name: string) {
   await photograph(name);
   await page.evaluate(axe.source);
   expect.soft(await page.evaluate(accessFaults, CONTROLS), name).toEqual([]);
+  expect.soft(await page.evaluate(bareText), name).toEqual([]);
 
   const viewport = page.viewportSize()!;
   for (const { name: squeeze, width, textScale } of SQUEEZES) {

@@ -88,7 +88,7 @@ export function CatalogList({ standing, children }: Props): ReactElement {
               chosen={filter.category === category}
               onPress={() => change({ category: filter.category === category ? null : category })}
             />
-          ))}{' '}
+          ))}
         </ChipRow>
       )}
       <SampleNotice />
