@@ -7,6 +7,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { Problem } from '../core/errors.ts';
 import type { Runtime } from '../services/runtime.ts';
 import { sendProblem } from './http/problems.ts';
+import { RateCounts } from './http/rateCounts.ts';
 import { createRouter } from './http/router.ts';
 import { enforceSchemas } from './http/schemas.ts';
 import { webApp } from './http/webApp.ts';
@@ -39,6 +40,7 @@ export async function buildApp(
 
   await app.register(rateLimit, {
     global: false,
+    store: RateCounts,
     keyGenerator: (request) => request.caller?.userId ?? normalizeIP(request.ip),
   });
   await app.register(swagger, {

@@ -33,7 +33,7 @@ function readerOf(selection: Selection, position = { next: 0 }): Reader {
     }
     return [name, readerOf(field, position)];
   });
-  // Copies of one object share a shape, which V8 fills fastest.
+  // Copies of one object share a shape, which V8 fills fastest. Add no key to a row: each would get a shape of its own.
   const blank = Object.fromEntries(readers.map(([name]): [string, unknown] => [name, null]));
 
   return (cells) => {

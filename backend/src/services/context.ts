@@ -24,12 +24,15 @@ export type MemberContext = Context & Caller;
 /** For work that waits on something between its steps. Each step is synchronous, and each write is all or nothing. */
 export interface Store<Ctx = Context> {
   read<Result>(query: (ctx: Ctx) => Result): Result;
+  /** Like `read`, but together with the others that arrive, which is faster under load. */
+  readSoon<Result>(query: (ctx: Ctx) => Result): Promise<Result>;
   write<Result>(command: (ctx: Ctx) => Result): Promise<Result>;
 }
 
 export function actingAs(store: Store, caller: Caller): Store<MemberContext> {
   return {
     read: (query) => store.read((ctx) => query(Object.assign(ctx, caller))),
+    readSoon: (query) => store.readSoon((ctx) => query(Object.assign(ctx, caller))),
     write: (command) => store.write((ctx) => command(Object.assign(ctx, caller))),
   };
 }

@@ -9,7 +9,7 @@ import { loadKey } from '../core/keyFile.ts';
 import type { Settings } from '../core/settings.ts';
 import { createVault, KEY_BYTES } from '../core/vault.ts';
 import { openDatabase } from '../db/connection.ts';
-import { createWriteQueue } from '../db/writeQueue.ts';
+import { createReadQueue, createWriteQueue } from '../db/queues.ts';
 
 export const DATABASE_FILE = 'app.sqlite';
 export const KEY_FILE = 'secret.key';
@@ -48,7 +48,8 @@ export function openRuntime(
   const { path, key } = locateData(settings.DATA_DIR, storage);
   const vault = createVault(key);
   const db = openDatabase(path, vault, lockWaitMs);
-  const enqueue = createWriteQueue(db.$client);
+  const enqueueRead = createReadQueue(db.$client);
+  const enqueueWrite = createWriteQueue(db.$client);
   const context = (): Context => ({ db, now: clock(), settings, vault });
   // One snapshot for all of a read's queries, which also takes SQLite's lock only once.
   const inSnapshot = db.$client.transaction((query: (ctx: Context) => unknown) => query(context()));
@@ -56,8 +57,9 @@ export function openRuntime(
   return {
     settings,
     read: (query) => inSnapshot(query) as ReturnType<typeof query>,
-    write: (command) => enqueue(() => command(context())),
+    readSoon: (query) => enqueueRead(() => query(context())),
+    write: (command) => enqueueWrite(() => command(context())),
     // An empty command lets the ones before it finish.
-    close: () => Promise.allSettled([enqueue(() => undefined)]).then(() => void db.$client.close()),
+    close: () => Promise.allSettled([enqueueWrite(() => undefined)]).then(() => void db.$client.close()),
   };
 }

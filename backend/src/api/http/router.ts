@@ -52,9 +52,9 @@ export interface Router {
 /** For each route, and each member or signed-out address. */
 const REQUESTS_A_MINUTE = { read: 600, write: 300, costly: 30, credentials: 30 };
 
-function authorise(store: Store, request: FastifyRequest, access: Endpoint['access']): Caller {
+function authorise(ctx: Context, request: FastifyRequest, access: Endpoint['access']): Caller {
   const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const caller = store.read((ctx) => identifyCaller(ctx, token));
+  const caller = identifyCaller(ctx, token);
   if (access === 'admin' && caller.role !== 'admin') throw forbidden('Only operators can do that.');
   if (access === 'creator' && caller.role === 'member') throw forbidden('Turn on creator mode first.');
   return caller;
@@ -76,10 +76,10 @@ export function createRouter(app: FastifyInstance, runtime: Runtime): Router {
         rateLimit: { max: Math.ceil(perMinute * runtime.settings.RATE_LIMIT_SCALE), timeWindow: MINUTE_MS },
       },
       // Before the body is read, so that a stranger can't make the server take a large one.
-      onRequest(request, reply, done) {
+      async onRequest(request, reply) {
         reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
-        if (endpoint.access !== 'public') request.caller = authorise(runtime, request, endpoint.access);
-        done();
+        if (endpoint.access !== 'public')
+          request.caller = await runtime.readSoon((ctx) => authorise(ctx, request, endpoint.access));
       },
       async handler(request, reply) {
         // The contract has validated the input and decided whether there is a caller.
@@ -98,7 +98,7 @@ export function createRouter(app: FastifyInstance, runtime: Runtime): Router {
 
   return {
     staged,
-    read: (route, handler) => staged(route, (store, input) => store.read((ctx) => handler(ctx, input))),
+    read: (route, handler) => staged(route, (store, input) => store.readSoon((ctx) => handler(ctx, input))),
     write: (route, handler) => staged(route, (store, input) => store.write((ctx) => handler(ctx, input))),
   };
 }

@@ -21,7 +21,7 @@ const ZONE_LOCK_MS = DAY_MS;
 export function readProfile(ctx: MemberContext): User {
   const user = loadUser(ctx, ctx.userId);
   const streakCurrent = streakShownOn(user, dayOf(ctx.now, user.timezone), eliteDaysOf(ctx, user.id));
-  return Object.assign(user, { streakCurrent, level: levelOf(user.xp), tier: tierAt(user, ctx.now) });
+  return { level: levelOf(user.xp), ...user, streakCurrent, tier: tierAt(user, ctx.now) };
 }
 
 function claimName({ db, userId }: MemberContext, displayName: string): Partial<UserRow> {

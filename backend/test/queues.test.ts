@@ -5,7 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { scratchFolder } from './support/folders.ts';
 import { testWorld } from './support/testWorld.ts';
-import { createWriteQueue } from '../src/db/writeQueue.ts';
+import { createReadQueue, createWriteQueue } from '../src/db/queues.ts';
 import { DATABASE_FILE } from '../src/services/runtime.ts';
 
 test('a failing command is undone, and the others in its batch are kept', async () => {
@@ -22,6 +22,21 @@ test('a failing command is undone, and the others in its batch are kept', async 
   );
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(sqlite.prepare('select text from notes').pluck().all()).toEqual(['first', 'last']);
+});
+
+test('a failing query leaves the others in its batch alone, and a closed database gives 503', async () => {
+  const sqlite = new Database(':memory:');
+  const enqueue = createReadQueue(sqlite);
+  const select = (value: string) => enqueue(() => sqlite.prepare(`select ${value}`).pluck().get());
+  expect(await Promise.allSettled(['1', 'nothing', '3'].map(select))).toMatchObject([
+    { value: 1 },
+    { status: 'rejected' },
+    { value: 3 },
+  ]);
+
+  const late = select('1');
+  sqlite.close();
+  await expect(late).rejects.toMatchObject({ status: 503 });
 });
 
 test('a locked database gives 503, and the retry is saved once', async () => {
