@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/ui/Icon';
+import { PRESS_AT_ONCE } from '../components/ui/Tappable';
 import { useWalletBadge } from '../hooks/rewards/useRewards';
 import { t } from '../i18n';
 import { screenNamed } from './loadScreen';
@@ -37,6 +39,7 @@ export function Tabs({ first }: Props): ReactElement {
         title: t(`tabs.${name}`),
         tabBarStyle: { height: 62 + bottom, paddingTop: space.xs },
         tabBarLabelStyle: { fontSize: 11, fontFamily: 'System' },
+        tabBarButton: (props) => <PlatformPressable {...props} {...PRESS_AT_ONCE} pressOpacity={0.6} />,
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.muted,
         tabBarIcon: ({ focused, color }) => (

@@ -79,6 +79,9 @@ export class Outbox {
   private async reload(): Promise<StoredWrite[]> {
     const { prefix, storage } = this.parts;
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
+    const shown = this.state.getState().writes;
+    // A key's write never changes, and a new list would draw every screen again.
+    if (keys.join() === shown.map(({ key }) => key).join()) return shown;
     const writes = (await storage.multiGet(keys)).flatMap(([key, json]) =>
       json ? [{ ...(JSON.parse(json) as QueuedWrite), key }] : [],
     );

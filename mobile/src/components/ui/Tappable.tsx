@@ -11,13 +11,13 @@ export type TappableProps = Omit<PressableProps, 'style'> & {
 };
 
 // The web build would wait 50 ms before it shows a press.
-const AT_ONCE = { delayPressIn: 0 };
+export const PRESS_AT_ONCE = { delayPressIn: 0 };
 
 export function Tappable({ style, once, onPress, ...rest }: TappableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      {...AT_ONCE}
+      {...PRESS_AT_ONCE}
       {...rest}
       onPress={(event) => {
         if (once) shieldTap(event);

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { t } from '../../i18n';
 import type { QueuedWrite, StoredWrite } from '../../services/outbox';
@@ -6,7 +7,10 @@ import { announce } from '../../services/toasts';
 import { useAccount } from '../accounts/useAccount';
 
 export function useWaitingWrites(): { writes: StoredWrite[]; stalled: boolean } {
-  return useStore(useAccount().outbox.state);
+  return useStore(
+    useAccount().outbox.state,
+    useShallow((state) => state),
+  );
 }
 
 /** The returned function resolves to whether the write is safely stored. */
