@@ -9,6 +9,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import Database from 'better-sqlite3';
 import sharp from 'sharp';
@@ -86,50 +87,66 @@ test('a restore brings back records and uploads, and never hands out a code that
 
 test('a restore waits for the server to stop, and keeps the database that it replaces, a damaged one too', async () => {
   const { settings, open, database, backup } = await newData();
-  backUp(settings, backup);
+  await backUp(settings, backup);
   const { server } = await startServer(settings.DATA_DIR);
-  expect(() => restore(settings, backup)).toThrow('in use');
+  await expect(restore(settings, backup)).rejects.toThrow('in use');
   server.kill('SIGKILL');
   await once(server, 'exit');
 
-  expect(existsSync(restore(settings, backup).keptAs!)).toBe(true);
+  expect(existsSync((await restore(settings, backup)).keptAs!)).toBe(true);
   writeFileSync(database, 'damaged'.repeat(1000));
   expect(open).toThrow('not a database');
-  expect(readFileSync(restore(settings, backup).keptAs!, 'utf8')).toContain('damaged');
+  expect(readFileSync((await restore(settings, backup)).keptAs!, 'utf8')).toContain('damaged');
   await open();
 });
 
 test('a backup overwrites nothing, and a file that is no whole backup changes nothing', async () => {
   const { settings, database, key, backup } = await newData();
-  expect(() => backUp(settings, key)).toThrow('already exists');
-  backUp(settings, backup);
+  await expect(backUp(settings, key)).rejects.toThrow('already exists');
+  await backUp(settings, backup);
   const [stored, whole] = [readFileSync(database), readFileSync(backup)];
 
   for (const bytes of [
     Buffer.from(''),
     Buffer.from('code,pin\n'.repeat(100)),
     whole.subarray(0, whole.length / 2),
+    Buffer.from(whole).fill(7, whole.length / 2, whole.length / 2 + 20_000),
   ]) {
     writeFileSync(backup, bytes);
-    expect(() => restore(settings, backup)).toThrow(/not a backup|not a database|malformed|damaged/);
+    await expect(restore(settings, backup)).rejects.toThrow(/not a backup|not a database|malformed|damaged/);
   }
   expect(readFileSync(database).equals(stored)).toBe(true);
   expect(readdirSync(settings.DATA_DIR).join()).not.toMatch(/replaced|restoring|partial/);
 });
 
+test('a backup is one moment, however often the server commits meanwhile', async () => {
+  const { settings, database, backup } = await newData();
+  const server = new Database(database).exec('create table filler as select zeroblob(8000000) as bytes');
+  let isDone = false;
+  const copied = backUp(settings, backup).finally(() => (isDone = true));
+  for (; !isDone; await setImmediate()) server.exec('insert into filler values (1)');
+  await copied;
+
+  const copy = new Database(backup);
+  const rowsIn = (sqlite: Database.Database) => sqlite.prepare('select count(*) from filler').pluck().get();
+  expect(rowsIn(server)).toBeGreaterThan(4);
+  expect(rowsIn(copy)).toBe(1);
+  for (const sqlite of [server, copy]) sqlite.close();
+});
+
 test('a wrong or missing key stops the server and a restore, and is named', async () => {
   const { settings, open, key, backup } = await newData();
-  backUp(settings, backup);
+  await backUp(settings, backup);
 
   writeFileSync(key, 'ab'.repeat(32));
   expect(runCommand({ DATA_DIR: settings.DATA_DIR }, 'serve')).toMatchObject({
     status: 1,
     stderr: expect.stringContaining('another key'),
   });
-  expect(() => restore(settings, backup)).toThrow('another key');
+  await expect(restore(settings, backup)).rejects.toThrow('another key');
   rmSync(key);
   expect(open).toThrow('is missing');
-  expect(() => restore(settings, backup)).toThrow('is missing');
+  await expect(restore(settings, backup)).rejects.toThrow('is missing');
 });
 
 test('a database from a newer release is refused, untouched', async () => {

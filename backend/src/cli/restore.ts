@@ -1,8 +1,8 @@
 import { readSettings } from '../core/settings.ts';
 import { restore } from '../services/backups.ts';
 
-export function restoreBackup(file: string): void {
-  const { heldBatches, keptAs } = restore(readSettings(process.env), file);
+export async function restoreBackup(file: string): Promise<void> {
+  const { heldBatches, keptAs } = await restore(readSettings(process.env), file);
   console.log(`Restored ${file}.`);
   if (keptAs) console.log(`The database that it replaced is kept as ${keptAs}.`);
   if (heldBatches > 0)

@@ -1,28 +1,60 @@
-import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { closeSync, existsSync, fdatasyncSync, openSync, renameSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 import Database from 'better-sqlite3';
 
-import { readOnly } from './admission.ts';
 import { StartupError } from '../core/errors.ts';
 
 const SIDE_FILES = ['-wal', '-shm'];
+const PAGES_A_FLUSH = 500;
 
 export function removeDatabase(path: string): void {
   for (const suffix of ['', ...SIDE_FILES]) rmSync(path + suffix, { force: true });
 }
 
-/** Copies one moment of a database, without holding up its writers. `to` appears only once it is whole. */
-export function copyDatabase(from: string, to: string): void {
-  const draft = `${to}.${process.pid}.partial`;
+async function copyPages(from: string, to: string): Promise<void> {
+  const file = openSync(to, 'w', 0o600);
+  const source = new Database(from, { readonly: true });
   try {
-    writeFileSync(draft, '', { mode: 0o600 });
-    readOnly(from, (sqlite) => {
-      sqlite.pragma('synchronous = FULL');
-      sqlite.prepare('vacuum into ?').run(draft);
+    // Without a snapshot, each of the server's commits would start the copy afresh.
+    source.exec('begin; select count(*) from sqlite_schema');
+    await source.backup(to, {
+      // One flush of the whole file would keep the disk from the server's commits.
+      progress() {
+        fdatasyncSync(file);
+        return PAGES_A_FLUSH;
+      },
     });
-    renameSync(draft, to);
   } finally {
-    rmSync(draft, { force: true });
+    source.close();
+    closeSync(file);
+  }
+}
+
+/** Makes the copy a file that needs no log beside it. Returns whether it is sound. */
+function finishCopy(path: string): boolean {
+  const copy = new Database(path);
+  try {
+    copy.pragma('journal_mode = DELETE');
+    return copy.pragma('quick_check', { simple: true }) === 'ok';
+  } finally {
+    copy.close();
+  }
+}
+
+/** Copies one moment of a database, without holding up its writers. `to` appears only once it is whole and checked. */
+export async function copyDatabase(from: string, to: string): Promise<void> {
+  const draft = `${resolve(to)}.${process.pid}.partial`;
+  try {
+    await copyPages(from, draft);
+    if (!finishCopy(draft)) throw new StartupError(`${from} is damaged.`);
+    renameSync(draft, to);
+  } catch (error) {
+    throw error instanceof Database.SqliteError
+      ? new StartupError(`${from} was not copied: ${error.message}`)
+      : error;
+  } finally {
+    removeDatabase(draft);
   }
 }
 

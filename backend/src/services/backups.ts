@@ -13,38 +13,40 @@ import { holdUnsentCodes } from './rewards/holds.ts';
 import { DATABASE_FILE, existingDatabase, KEY_FILE } from './runtime.ts';
 
 /** Needs no key and runs no migration, so a new release can back up its predecessor's data. */
-export function backUp({ DATA_DIR }: Settings, file: string): void {
+export async function backUp({ DATA_DIR }: Settings, file: string): Promise<void> {
   if (existsSync(file)) throw new StartupError(`${file} already exists. Give the backup a new name.`);
-  copyDatabase(existingDatabase(DATA_DIR), file);
+  await copyDatabase(existingDatabase(DATA_DIR), file);
 }
 
-function requireWholeBackup(file: string): void {
+function requireBackup(file: string): void {
   if (!existsSync(file)) throw new StartupError(`There is no backup at ${file}.`);
-  readOnly(file, (sqlite) => {
-    if (!formatOf(sqlite)) throw new StartupError(`${file} is not a backup of this server.`);
-    if (sqlite.pragma('quick_check', { simple: true }) !== 'ok')
-      throw new StartupError(`${file} is damaged.`);
-  });
+  if (!readOnly(file, formatOf)) throw new StartupError(`${file} is not a backup of this server.`);
 }
 
 /** The backup is checked, upgraded and put on hold under another name, and only then takes the database's place. */
-export function restore({ DATA_DIR }: Settings, file: string): { heldBatches: number; keptAs?: string } {
+export async function restore(
+  { DATA_DIR }: Settings,
+  file: string,
+): Promise<{ heldBatches: number; keptAs?: string }> {
   const path = join(DATA_DIR, DATABASE_FILE);
   const draft = `${path}.restoring`;
   const keptAs = `${path}.replaced-${systemClock().replaceAll(':', '')}`;
   const vault = createVault(loadKey(join(DATA_DIR, KEY_FILE), { mayCreate: false }));
-  requireWholeBackup(file);
+  requireBackup(file);
   admit(file, vault);
-  requireUnused(path);
 
-  removeDatabase(draft);
-  copyDatabase(file, draft);
-  const db = openDatabase(draft, vault);
-  const heldBatches = holdUnsentCodes({ db });
-  db.$client.close();
+  try {
+    removeDatabase(draft);
+    await copyDatabase(file, draft);
+    const db = openDatabase(draft, vault);
+    const heldBatches = holdUnsentCodes({ db });
+    db.$client.close();
 
-  requireUnused(path);
-  const replaced = moveDatabase(path, keptAs);
-  moveDatabase(draft, path);
-  return { heldBatches, keptAs: replaced ? keptAs : undefined };
+    requireUnused(path);
+    const replaced = moveDatabase(path, keptAs);
+    moveDatabase(draft, path);
+    return { heldBatches, keptAs: replaced ? keptAs : undefined };
+  } finally {
+    removeDatabase(draft);
+  }
 }

@@ -12,6 +12,9 @@ import type { Context, MemberContext } from '../context.ts';
 const isLivingUser = and(eq(users.id, param('userId')), isNull(users.deletedAt));
 
 const userById = quickSelect(getTableColumns(users), (select) => select.from(users).where(isLivingUser));
+const userByEmail = quickSelect(getTableColumns(users), (select) =>
+  select.from(users).where(eq(users.emailKey, param('key'))),
+);
 const zoneById = quickSelect({ zone: users.timezone }, (select) => select.from(users).where(isLivingUser));
 
 export function loadUser({ db }: Context, userId: string): UserRow {
@@ -19,11 +22,7 @@ export function loadUser({ db }: Context, userId: string): UserRow {
 }
 
 export function findByEmail({ db }: Context, email: string): UserRow | undefined {
-  return db
-    .select()
-    .from(users)
-    .where(eq(users.emailKey, comparisonKey(email)))
-    .get();
+  return userByEmail(db).get({ key: comparisonKey(email) });
 }
 
 /** A member with their own calendar, which every rule about days goes by. */

@@ -47,7 +47,7 @@ async function parseOffThread(job: ThreadJob): Promise<SealedFile> {
   const worker = new Worker(new URL('parseWorker.js', import.meta.url), {
     workerData: job,
     execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: 512 },
+    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 6 },
   });
   const [reply] = (await once(worker, 'message', { signal: AbortSignal.timeout(PARSE_TIMEOUT_MS) })
     .catch((error: NodeJS.ErrnoException) => {

@@ -53,12 +53,12 @@ function rowsAfter({ db }: Context, after: string): [string, ...unknown[]][] {
 export async function exportRequests(store: Store<MemberContext>): Promise<Buffer> {
   await store.write((ctx) => recordAction(ctx, 'exported'));
   // The byte order mark tells Excel that this is UTF-8.
-  const lines = [Papa.BYTE_ORDER_MARK + Papa.unparse([HEADINGS])];
+  const chunks = [Buffer.from(Papa.BYTE_ORDER_MARK + Papa.unparse([HEADINGS]))];
   for (let after: string | undefined = ''; after !== undefined; await yieldTurn()) {
     const from: string = after;
     const rows = store.read((ctx) => rowsAfter(ctx, from));
-    lines.push(Papa.unparse(rows, { quotes: true }));
+    chunks.push(Buffer.from(`\r\n${Papa.unparse(rows, { quotes: true })}`));
     after = rows.at(-1)?.[0];
   }
-  return Buffer.from(lines.join('\r\n'));
+  return Buffer.concat(chunks);
 }
