@@ -16,7 +16,7 @@ import {
   tick,
 } from './support/fixtures.ts';
 import { inspect } from './support/inspect.ts';
-import { holdUnsentCodes } from '../backend/src/services/rewards/holds.ts';
+import { flagPendingRequests, holdUnsentCodes } from '../backend/src/services/rewards/holds.ts';
 import type { World } from '../backend/test/support/world.ts';
 
 async function openAdmin(page: Page, world: World, section?: string) {
@@ -103,6 +103,22 @@ test('after a restore, the queue leads to each held batch', async ({ page, world
   await button(page, 'Confirm unsent').click();
   await confirm(page, 'Confirm unsent');
   await sees(page, '1 in stock');
+});
+
+test('a restored request is flagged, and a note closes it without a second code', async ({ page, world }) => {
+  const member = await world.member({ coins: 100 });
+  await member.redeem(await world.pool('CODE-1'));
+  await world.runtime.write(flagPendingRequests);
+  await openAdmin(page, world);
+  await sees(page, 'May have been sent');
+  await button(page, 'Fulfil').click();
+  await page.getByLabel('Tracking note').fill('Sent on Monday');
+  await inspect(page, 'restored-request');
+  await confirm(page, 'Send');
+  await sees(page, 'No requests are waiting');
+  expect((await member.call('GET /redemptions')).items).toMatchObject([
+    { status: 'fulfilled', codesSent: 0 },
+  ]);
 });
 
 test('a reward is created, pictured, restocked and archived', async ({ page, world }) => {

@@ -26,5 +26,8 @@ export async function buildServer(outdir: string): Promise<void> {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
   });
-  cpSync('backend/src/db/migrations', join(outdir, 'migrations'), { recursive: true });
+  cpSync('backend/src/db/migrations', join(outdir, 'migrations'), {
+    recursive: true,
+    filter: (path) => !path.endsWith('_snapshot.json'),
+  });
 }

@@ -85,6 +85,43 @@ test('a restore brings back records and uploads, and never hands out a code that
   });
 });
 
+test('a request that was sent after the backup gets neither a refund nor a second card unchecked', async () => {
+  const { settings, backup } = await newData();
+  const env = { DATA_DIR: settings.DATA_DIR };
+  const before = await createWorld({ env });
+  const [buyer, staff] = [await before.member({ coins: 300 }), await before.operator()];
+  const pool = await before.pool('TEST-A1');
+  const requests = [await buyer.redeem(pool), await buyer.redeem(await before.reward())];
+  await backUp(settings, backup);
+  await before.close();
+  expect(await restore(settings, backup)).toMatchObject({ flaggedRequests: 2 });
+
+  const world = await testWorld({ env });
+  const [member, operator] = [await world.signIn(buyer.email), await world.signIn(staff.email)];
+  const [batch] = (await operator.call('GET /admin/rewards/:id/batches', { params: pool })).items;
+  await operator.call('POST /admin/batches/:id/void', { params: batch! });
+  await operator.importCodes(pool, 'TEST-NEW');
+  const flagged = { flags: expect.arrayContaining(['restored']) };
+  expect((await operator.call('GET /admin/redemptions')).items).toMatchObject([flagged, flagged]);
+
+  for (const request of requests) {
+    await expect(member.call('POST /redemptions/:id/cancel', { params: request })).rejects.toThrow(
+      'needs_checking',
+    );
+    const bulk = await operator.call('POST /admin/redemptions/bulk', {
+      body: { action: 'fulfil', ids: [request.id] },
+    });
+    expect(bulk.results[0]!.refusal).toContain('must check');
+    expect(await operator.fulfil(request, { note: 'Sent earlier' })).toMatchObject({
+      status: 'fulfilled',
+      codesSent: 0,
+    });
+  }
+  expect(await member.reveal(await operator.fulfil(await member.redeem(pool)))).toMatchObject({
+    code: 'TEST-NEW',
+  });
+});
+
 test('a restore waits for the server to stop, and keeps the database that it replaces, a damaged one too', async () => {
   const { settings, open, database, backup } = await newData();
   await backUp(settings, backup);
@@ -117,6 +154,29 @@ test('a backup overwrites nothing, and a file that is no whole backup changes no
   }
   expect(readFileSync(database).equals(stored)).toBe(true);
   expect(readdirSync(settings.DATA_DIR).join()).not.toMatch(/replaced|restoring|partial/);
+});
+
+test('a row that no longer matches its index is damage', async () => {
+  const { settings, database, backup } = await newData();
+  new Database(database)
+    .exec("create table names (name unique); insert into names values ('needle')")
+    .close();
+  await backUp(settings, backup);
+  const bytes = readFileSync(backup);
+  bytes.write('N', bytes.indexOf('needle'));
+  writeFileSync(backup, bytes);
+  await expect(restore(settings, backup)).rejects.toThrow('damaged');
+});
+
+test('an emptied database is neither served nor backed up, and a wrong path is named', async () => {
+  const { settings, open, database, backup } = await newData();
+  await expect(backUp(settings, join(backup, 'file'))).rejects.toThrow('no folder');
+  await expect(restore(settings, settings.DATA_DIR)).rejects.toThrow('not a backup');
+  expect(() => openRuntime({ ...settings, DATA_DIR: database }, { storage: 'disk' })).toThrow('DATA_DIR');
+
+  writeFileSync(database, '');
+  expect(open).toThrow('holds no data');
+  await expect(backUp(settings, backup)).rejects.toThrow('holds no data');
 });
 
 test('a backup is one moment, however often the server commits meanwhile', async () => {

@@ -1,11 +1,16 @@
 import { Command } from 'commander';
 
+import manifest from '../../package.json' with { type: 'json' };
 import { Problem, StartupError } from '../core/errors.ts';
 
 // Each command loads on demand, so that `--help` and the small ones start at once.
-const program = new Command('fitness-community').description(
-  'The Fitness Challenge Community server. Settings come from the environment.',
-);
+const program = new Command('fitness-community')
+  .description('The Fitness Challenge Community server')
+  .version(manifest.version)
+  .addHelpText(
+    'afterAll',
+    "\nSettings such as DATA_DIR, HOST and PORT come from the environment.\nThe package's docs/operations.md lists them all.",
+  );
 
 program
   .command('demo')

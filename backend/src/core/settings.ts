@@ -1,6 +1,16 @@
+import proxyAddress from '@fastify/proxy-addr';
 import { z } from 'zod';
 
 import { StartupError } from './errors.ts';
+
+function namesProxies(list: string): boolean {
+  try {
+    proxyAddress.compile(list.split(',').map((entry) => entry.trim()));
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -8,7 +18,10 @@ const environment = z.object({
   DATA_DIR: z.string().default('data'),
   DAILY_COIN_CAP: z.coerce.number().int().min(0).default(50),
   RATE_LIMIT_SCALE: z.coerce.number().positive().default(1),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(namesProxies, 'Give IP addresses or ranges, such as 10.0.0.0/8, with commas between them')
+    .default('loopback'),
   BILLING: z.enum(['none', 'local']).default('none'),
   LIVE_BETA: z.stringbool().default(false),
   COACH_URL: z.url({ protocol: /^https?$/ }).optional(),

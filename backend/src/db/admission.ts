@@ -38,6 +38,14 @@ export function formatOf(sqlite: Database.Database): number | undefined {
   );
 }
 
+/** An emptied file is a valid database to SQLite, and would pass for a new installation. Returns its format. */
+export function requireData(path: string): number {
+  const format = readOnly(path, formatOf);
+  if (!format)
+    throw new StartupError(`${path} holds no data. Restore a backup, or delete it to start afresh.`);
+  return format;
+}
+
 function opensWith(sqlite: Database.Database, vault: Vault): boolean {
   const samples = SEALED_TABLES.filter((table) => hasTable(sqlite, table)).flatMap((table) =>
     sqlite.prepare<[], Buffer>(`select sealed from ${table} limit 1`).pluck().all(),
@@ -52,11 +60,9 @@ function opensWith(sqlite: Database.Database, vault: Vault): boolean {
 
 /** Refuses a database that this release or this key would damage, before anything is written to it. */
 export function admit(path: string, vault: Vault): void {
-  readOnly(path, (sqlite) => {
-    const newestKnown = readMigrationFiles(MIGRATIONS).at(-1)?.folderMillis ?? 0;
-    if ((formatOf(sqlite) ?? 0) > newestKnown)
-      throw new StartupError(`${path} comes from a newer release, and was left untouched. Run that release.`);
-    if (!opensWith(sqlite, vault))
-      throw new StartupError(`${path} was made with another key. Put its own secret.key in the data folder.`);
-  });
+  const newestKnown = readMigrationFiles(MIGRATIONS).at(-1)?.folderMillis ?? 0;
+  if (requireData(path) > newestKnown)
+    throw new StartupError(`${path} comes from a newer release, and was left untouched. Run that release.`);
+  if (!readOnly(path, (sqlite) => opensWith(sqlite, vault)))
+    throw new StartupError(`${path} was made with another key. Put its own secret.key in the data folder.`);
 }

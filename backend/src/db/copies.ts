@@ -36,7 +36,7 @@ function finishCopy(path: string): boolean {
   const copy = new Database(path);
   try {
     copy.pragma('journal_mode = DELETE');
-    return copy.pragma('quick_check', { simple: true }) === 'ok';
+    return copy.pragma('integrity_check', { simple: true }) === 'ok';
   } finally {
     copy.close();
   }

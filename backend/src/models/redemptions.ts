@@ -46,6 +46,8 @@ export const redemptions = sqliteTable(
     answer: text(),
     answeredAt: text(),
     replacedAt: text(),
+    /** It was pending in a backup that was then restored, so it may have been sent meanwhile. */
+    restored: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     uniqueIndex('redemptions_by_client_id').on(table.userId, table.clientId),

@@ -1,33 +1,38 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import { systemClock } from '../core/clock.ts';
 import { StartupError } from '../core/errors.ts';
 import { loadKey } from '../core/keyFile.ts';
 import type { Settings } from '../core/settings.ts';
 import { createVault } from '../core/vault.ts';
-import { admit, formatOf, readOnly } from '../db/admission.ts';
+import { admit, formatOf, readOnly, requireData } from '../db/admission.ts';
 import { openDatabase } from '../db/connection.ts';
 import { copyDatabase, moveDatabase, removeDatabase, requireUnused } from '../db/copies.ts';
-import { holdUnsentCodes } from './rewards/holds.ts';
+import { flagPendingRequests, holdUnsentCodes } from './rewards/holds.ts';
 import { DATABASE_FILE, existingDatabase, KEY_FILE } from './runtime.ts';
 
 /** Needs no key and runs no migration, so a new release can back up its predecessor's data. */
 export async function backUp({ DATA_DIR }: Settings, file: string): Promise<void> {
   if (existsSync(file)) throw new StartupError(`${file} already exists. Give the backup a new name.`);
-  await copyDatabase(existingDatabase(DATA_DIR), file);
+  if (!existsSync(dirname(file)))
+    throw new StartupError(`There is no folder ${dirname(file)}. Make it first.`);
+  const path = existingDatabase(DATA_DIR);
+  requireData(path);
+  await copyDatabase(path, file);
 }
 
 function requireBackup(file: string): void {
   if (!existsSync(file)) throw new StartupError(`There is no backup at ${file}.`);
-  if (!readOnly(file, formatOf)) throw new StartupError(`${file} is not a backup of this server.`);
+  if (!statSync(file).isFile() || !readOnly(file, formatOf))
+    throw new StartupError(`${file} is not a backup of this server.`);
 }
 
 /** The backup is checked, upgraded and put on hold under another name, and only then takes the database's place. */
 export async function restore(
   { DATA_DIR }: Settings,
   file: string,
-): Promise<{ heldBatches: number; keptAs?: string }> {
+): Promise<{ heldBatches: number; flaggedRequests: number; keptAs?: string }> {
   const path = join(DATA_DIR, DATABASE_FILE);
   const draft = `${path}.restoring`;
   const keptAs = `${path}.replaced-${systemClock().replaceAll(':', '')}`;
@@ -40,12 +45,13 @@ export async function restore(
     await copyDatabase(file, draft);
     const db = openDatabase(draft, vault);
     const heldBatches = holdUnsentCodes({ db });
+    const flaggedRequests = flagPendingRequests({ db });
     db.$client.close();
 
     requireUnused(path);
     const replaced = moveDatabase(path, keptAs);
     moveDatabase(draft, path);
-    return { heldBatches, keptAs: replaced ? keptAs : undefined };
+    return { heldBatches, flaggedRequests, keptAs: replaced ? keptAs : undefined };
   } finally {
     removeDatabase(draft);
   }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync } from 'node:fs';
+import { accessSync, constants, existsSync, mkdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Context, Store } from './context.ts';
@@ -29,15 +29,29 @@ export interface RuntimeOptions {
 
 export function existingDatabase(directory: string): string {
   const path = join(directory, DATABASE_FILE);
-  if (!existsSync(path))
+  // Unlike existsSync, this reports a folder that can't be entered.
+  if (!statSync(path, { throwIfNoEntry: false }))
     throw new StartupError(`There is no database at ${path}. Set DATA_DIR to the server's folder.`);
   return path;
+}
+
+/** SQLite would open a file that it can't write, and fail only at the first write. */
+function prepareFolder(directory: string, database: string): void {
+  try {
+    mkdirSync(directory, { recursive: true, mode: 0o700 });
+    for (const path of [directory, database].filter(existsSync))
+      accessSync(path, constants.R_OK | constants.W_OK);
+  } catch (error) {
+    throw new StartupError(
+      `DATA_DIR must be a folder whose files this user can write (${(error as Error).message}).`,
+    );
+  }
 }
 
 function locateData(directory: string, storage: RuntimeOptions['storage']): { path: string; key: Buffer } {
   if (storage === 'memory') return { path: ':memory:', key: randomBytes(KEY_BYTES) };
   const path = storage === 'existing' ? existingDatabase(directory) : join(directory, DATABASE_FILE);
-  mkdirSync(directory, { recursive: true, mode: 0o700 });
+  prepareFolder(directory, path);
   return { path, key: loadKey(join(directory, KEY_FILE), { mayCreate: !existsSync(path) }) };
 }
 

@@ -8,7 +8,15 @@ import { isWebLink } from '../rules/giftCodes.ts';
 export const QUEUE_VIEWS = ['pending', 'flagged', 'problems', 'fulfilled', 'rejected'] as const;
 export type QueueView = (typeof QUEUE_VIEWS)[number];
 
-export const REQUEST_FLAGS = ['newAccount', 'manual', 'late', 'ownCommunity', 'paused', 'noCode'] as const;
+export const REQUEST_FLAGS = [
+  'newAccount',
+  'manual',
+  'late',
+  'ownCommunity',
+  'paused',
+  'noCode',
+  'restored',
+] as const;
 export type RequestFlag = (typeof REQUEST_FLAGS)[number];
 
 export const MAX_BULK = 100;

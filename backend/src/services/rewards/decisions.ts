@@ -8,6 +8,7 @@ import type { RedemptionRow } from '../../models/redemptions.ts';
 import type { Context, MemberContext } from '../context.ts';
 import { sendCode } from './codes.ts';
 import { endRequest } from './ending.ts';
+import { refuseIfRestored } from './holds.ts';
 import { loadRequest, requireStatus, updateRequest } from './requests.ts';
 import { recordRequestAction } from './trail.ts';
 
@@ -23,7 +24,9 @@ function loadOthersRequest(ctx: MemberContext, id: string, status: 'pending' | '
 
 export function fulfilRequest(ctx: MemberContext, id: string, typed: TypedCode): Redemption {
   const request = loadOthersRequest(ctx, id, 'pending');
-  const hasCode = request.delivery === 'pool' || Boolean(typed.code ?? typed.link ?? typed.pin);
+  // A note alone closes a restored request whose code the member already has.
+  const takesFromPool = request.delivery === 'pool' && !(request.restored && typed.note);
+  const hasCode = takesFromPool || Boolean(typed.code ?? typed.link ?? typed.pin);
   if (!hasCode && !typed.note) throw invalid({ field: 'code', message: 'Give a code or a tracking note' });
   recordRequestAction(ctx, 'fulfilled', request);
   return endRequest(ctx, request, {
@@ -71,6 +74,7 @@ export function answerReport(ctx: MemberContext, id: string, answer: string): Re
 export function decideMany(ctx: MemberContext, order: Body<'POST /admin/redemptions/bulk'>): BulkResult[] {
   return [...new Set(order.ids)].map((id) => {
     try {
+      refuseIfRestored(loadRequest(ctx, id));
       ctx.db.transaction(() =>
         order.action === 'fulfil' ? fulfilRequest(ctx, id, {}) : rejectRequest(ctx, id, order.reason),
       );

@@ -11,13 +11,12 @@ type Ending = Partial<RedemptionRow> & { status: 'fulfilled' | 'rejected' };
 export function endRequest(ctx: Context, request: RedemptionRow, ending: Ending): RedemptionRow {
   requireStatus(request, 'pending');
   const ended = updateRequest(ctx, request, { ...ending, endedAt: ctx.now });
+  if (ended.delivery === 'pool' && ended.codesSent === 0) {
+    releaseCode(ctx, ended);
+    reserveForWaiting(ctx);
+  }
   if (ended.status === 'rejected') {
-    if (ended.delivery === 'pool') {
-      releaseCode(ctx, ended);
-      reserveForWaiting(ctx);
-    } else {
-      shiftStock(ctx, ended.rewardId, 1);
-    }
+    if (ended.delivery === 'manual') shiftStock(ctx, ended.rewardId, 1);
     moveCoins(ctx, {
       userId: ended.userId,
       delta: ended.coins,

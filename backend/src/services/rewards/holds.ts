@@ -1,7 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { Problem } from '../../core/errors.ts';
 import { prepared } from '../../db/prepared.ts';
 import { codeBatches } from '../../models/giftCodes.ts';
+import { redemptions, type RedemptionRow } from '../../models/redemptions.ts';
 import { rewards } from '../../models/rewards.ts';
 import type { Context } from '../context.ts';
 
@@ -26,6 +28,21 @@ export function holdUnsentCodes({ db }: Pick<Context, 'db'>): number {
       ),
     )
     .run().changes;
+}
+
+/** A request that a backup shows as pending may have been fulfilled since. Returns how many an operator must now decide singly. */
+export function flagPendingRequests({ db }: Pick<Context, 'db'>): number {
+  return db.update(redemptions).set({ restored: true }).where(eq(redemptions.status, 'pending')).run()
+    .changes;
+}
+
+export function refuseIfRestored({ restored, status }: RedemptionRow): void {
+  if (restored && status === 'pending')
+    throw new Problem(
+      409,
+      'needs_checking',
+      'This request may have been sent already, so an operator must check it first.',
+    );
 }
 
 /** While there are any, redemptions are paused. */

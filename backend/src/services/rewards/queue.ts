@@ -32,6 +32,7 @@ function flagConditions(ctx: Context): Record<RequestFlag, SQL> {
     ownCommunity: shareOver(users.coinsFromOwn, 0.5),
     paused: eq(users.redemptionsPaused, true),
     noCode: lacksCode(ctx),
+    restored: sql`(${redemptions.restored} and ${redemptions.status} = 'pending')`,
   };
 }
 

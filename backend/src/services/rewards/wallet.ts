@@ -9,6 +9,7 @@ import { redemptions, type RedemptionRow } from '../../models/redemptions.ts';
 import type { MemberContext } from '../context.ts';
 import { openSentCode } from './codes.ts';
 import { cancelRequest } from './ending.ts';
+import { refuseIfRestored } from './holds.ts';
 import { loadRequest, positionOfRequest, requestPaging, requireStatus, updateRequest } from './requests.ts';
 import { recordAction } from './trail.ts';
 
@@ -38,7 +39,9 @@ export function markSeen({ db, userId }: MemberContext, through: Instant): void 
 }
 
 export function cancelOwnRequest(ctx: MemberContext, id: string): Redemption {
-  return cancelRequest(ctx, loadRequest(ctx, id, ctx.userId));
+  const request = loadRequest(ctx, id, ctx.userId);
+  refuseIfRestored(request);
+  return cancelRequest(ctx, request);
 }
 
 export function revealCode(ctx: MemberContext, id: string): RevealedCode {

@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 
 type Props = { batch: CodeBatch };
 
-function BatchButton({ id, step }: { id: string; step: 'confirm' | 'void' }): ReactElement {
+function BatchButton({ batch: { id, state }, step }: Props & { step: 'confirm' | 'void' }): ReactElement {
   const [asking, setAsking] = useState(false);
   const change = useCatalogChange(`POST /admin/batches/:id/${step}`);
   const close = (): void => setAsking(false);
@@ -36,15 +36,15 @@ function BatchButton({ id, step }: { id: string; step: 'confirm' | 'void' }): Re
           onClose={close}
         >
           <Text>{t(`admin.codes.${step}Help`)}</Text>
+          {step === 'void' && state === 'held' && <Text>{t('admin.codes.writeOff')}</Text>}
         </ConfirmSheet>
       )}
     </>
   );
 }
 
-export function BatchCard({
-  batch: { id, state, size, free, reserved, firstExpiry, createdAt },
-}: Props): ReactElement {
+export function BatchCard({ batch }: Props): ReactElement {
+  const { state, size, free, reserved, firstExpiry, createdAt } = batch;
   const isVoided = state === 'voided' || state === 'writtenOff';
   const notes = [
     formatInstant(createdAt),
@@ -64,8 +64,8 @@ export function BatchCard({
       </Headline>
       {!isVoided && free + reserved > 0 && (
         <Row>
-          {state === 'held' && <BatchButton id={id} step="confirm" />}
-          <BatchButton id={id} step="void" />
+          {state === 'held' && <BatchButton batch={batch} step="confirm" />}
+          <BatchButton batch={batch} step="void" />
         </Row>
       )}
     </Card>

@@ -25,13 +25,14 @@ const EMPTY = { code: '', pin: '', link: '', expiresOn: '', note: '' };
 
 /** Fulfils a pending request by hand, or replaces a sent code. */
 export function CodeSheet({
-  request: { id, title, memberName, kind, status, delivery, codesSent },
+  request: { id, title, memberName, kind, status, delivery, codesSent, flags },
   onClose,
 }: Props): ReactElement {
   const fulfil = useDecision('POST /admin/redemptions/:id/fulfil');
   const replace = useDecision('POST /admin/redemptions/:id/replace');
   const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(FORM), defaultValues: EMPTY });
   const isPending = status === 'pending';
+  const isRestored = flags.includes('restored');
   const fields =
     kind === 'item' && isPending
       ? (['note'] as const)
@@ -51,7 +52,10 @@ export function CodeSheet({
       onClose={onClose}
     >
       {!isPending && <Text>{t('admin.queue.replaceHelp')}</Text>}
-      {delivery === 'pool' && <Text variant="note">{t('admin.queue.fromPool')}</Text>}
+      {isRestored && <Text>{t('admin.queue.restoredHelp')}</Text>}
+      {delivery === 'pool' && (
+        <Text variant="note">{t(isRestored ? 'admin.queue.restoredFromPool' : 'admin.queue.fromPool')}</Text>
+      )}
       {fields.map((name) => (
         <BoundField
           key={name}

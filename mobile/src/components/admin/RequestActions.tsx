@@ -27,7 +27,8 @@ export function RequestActions({ request, hasMoved }: Props): ReactElement | nul
   const onClose = (): void => setSheet(undefined);
   const isOwn = useAccount().userId === request.userId;
   const canSend = status === 'pending' && !isOwn;
-  const fromPool = canSend && request.delivery === 'pool' && !request.flags.includes('noCode');
+  const needsSheet = request.flags.some((flag) => flag === 'noCode' || flag === 'restored');
+  const fromPool = canSend && request.delivery === 'pool' && !needsSheet;
   const sendPooled = (): void =>
     fulfil.mutate(
       { params, body: {} },

@@ -9,7 +9,7 @@ import { Row } from '../ui/Row';
 type Props = { request: QueuedRequest };
 
 const SHARES = ['manual', 'late', 'ownCommunity'] as const;
-const STATES = ['paused', 'noCode'] as const;
+const STATES = ['paused', 'noCode', 'restored'] as const;
 
 /** What bears on fraud. A figure past its threshold is flagged. */
 export function RequestSignals({ request: { memberSince, shares, flags } }: Props): ReactElement {

@@ -23,7 +23,7 @@ export const admin = {
     },
 
     noShares: 'No challenge coins',
-    flags: { paused: 'Account paused', noCode: 'No code in the pool' },
+    flags: { paused: 'Account paused', noCode: 'No code in the pool', restored: 'May have been sent' },
     forMember: '{{title}} for {{name}}',
     paused: 'New redemptions are paused. Resume them under Control.',
     select: 'Select {{title}} for {{name}}',
@@ -46,6 +46,9 @@ export const admin = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     fromPool: 'Leave the code empty to send the next one from the pool.',
+    restoredHelp:
+      'This request comes from a backup, and may have been sent since. If it was, write only a note to close it.',
+    restoredFromPool: 'Leave everything empty to send the next code from the pool.',
     reason: 'Reason, shown to the member',
     send: 'Send',
     sent: 'Sent {{title}}',
@@ -132,6 +135,8 @@ export const admin = {
     void: 'Void unused',
     voidTitle: "Void this batch's unsent codes?",
     voidHelp: 'They leave the stock, and requests that hold one get another. Codes already sent stay valid.',
+    writeOff:
+      'After a restore, none of them can be imported again. Ask the supplier to reissue the unused ones.',
   },
   control: {
     pending: 'Pending',

@@ -1,0 +1,1 @@
+ALTER TABLE `redemptions` ADD `restored` integer DEFAULT false NOT NULL;
