@@ -150,6 +150,18 @@ test('new terms apply from the next day, and what people have added keeps its ki
   expect((await member.call('GET /me/challenges/review')).results).toMatchObject([{ reached: 2, days: 2 }]);
 });
 
+test.each([
+  ['added it there', 'Pacific/Auckland'],
+  ['moved there since', 'UTC'],
+])('a challenge runs to the end of the day of someone who is a day ahead, and %s', async (_, timezone) => {
+  const world = await testWorld();
+  const [creator, member] = [await world.creator(), await world.member({ timezone })];
+  const params = await world.challenge();
+  await member.take(params);
+  await member.call('PATCH /me', { body: { timezone: 'Pacific/Auckland' } });
+  expect(await creator.call('DELETE /challenges/:id', { params })).toMatchObject({ endDate: '2027-03-11' });
+});
+
 test('the finish rate needs three people', async () => {
   const world = await testWorld();
   const challenge = await world.challenge();

@@ -20,7 +20,15 @@ test('a database of release 0.1.0 opens whole', async () => {
   ];
 
   expect(await member.me()).toMatchObject({ coins: 10, xp: 20, streakCurrent: 1 });
-  expect((await member.today()).challenges).toMatchObject([{ value: 20, completed: true }]);
+  const { challenges } = await member.today();
+  expect(challenges).toMatchObject([{ value: 20, completed: true }]);
+  const creator = await world.signIn('person2@example.com');
+  await expect(
+    creator.call('PATCH /challenges/:id', {
+      params: challenges[0]!.challenge,
+      body: { kind: 'meditation', unit: 'minutes' },
+    }),
+  ).rejects.toThrow('already_added');
   expect((await member.call('GET /challenges', { query: { q: 'twenty' } })).items).toHaveLength(1);
   const [pending, sent] = (await member.call('GET /redemptions')).items;
   expect([pending, sent]).toMatchObject([

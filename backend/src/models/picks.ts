@@ -50,6 +50,18 @@ export const pickChanges = sqliteTable(
   (table) => [primaryKey({ columns: [table.userId, table.challengeId, table.at] })],
 );
 
+/** Every time zone in which someone has had the challenge. Triggers fill it, so that an edit needn't visit each taker. */
+export const takerZones = sqliteTable(
+  'taker_zones',
+  {
+    challengeId: text()
+      .notNull()
+      .references(() => challenges.id),
+    zone: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.challengeId, table.zone] })],
+);
+
 export type PickRow = typeof picks.$inferSelect;
 
 export const dismissals = sqliteTable(

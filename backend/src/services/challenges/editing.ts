@@ -9,9 +9,8 @@ import { and, count, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { clash, invalid, Problem } from '../../core/errors.ts';
 import { newId } from '../../core/ids.ts';
 import { isRepeat, requestHashOf } from '../../core/repeats.ts';
-import { users } from '../../models/accounts.ts';
 import { challenges } from '../../models/challenges.ts';
-import { picks } from '../../models/picks.ts';
+import { takerZones } from '../../models/picks.ts';
 import { localMember } from '../accounts/users.ts';
 import { loadOwnCommunity } from '../communities/ownership.ts';
 import type { Context, MemberContext } from '../context.ts';
@@ -71,12 +70,7 @@ export function createChallenge(
 
 /** The latest date among those who ever added it, so that nobody's day changes under them. Undefined if nobody did. */
 function latestDayAmongTakers(ctx: MemberContext, id: string): Day | undefined {
-  const zones = ctx.db
-    .selectDistinct({ zone: users.timezone })
-    .from(picks)
-    .innerJoin(users, eq(users.id, picks.userId))
-    .where(eq(picks.challengeId, id))
-    .all();
+  const zones = ctx.db.select().from(takerZones).where(eq(takerZones.challengeId, id)).all();
   return zones.length === 0
     ? undefined
     : zones.map(({ zone }) => dayOf(ctx.now, zone)).reduce(latest, localMember(ctx).today);
